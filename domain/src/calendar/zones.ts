@@ -1,0 +1,35 @@
+import { DateTime, IANAZone } from 'luxon';
+import { isoDateOf, type IsoDate } from './dates.ts';
+
+/** A moment in ISO 8601, in UTC with milliseconds. These sort and compare as text. */
+export type Instant = string;
+
+export const DEFAULT_TIME_ZONE = 'Europe/Amsterdam';
+
+export function instantOf(epochMs: number): Instant {
+  return new Date(epochMs).toISOString();
+}
+
+export function isTimeZone(name: string): boolean {
+  // Newer engines also take offsets such as +01:00, which PostgreSQL reads with the opposite sign.
+  return /^[a-z]/i.test(name) && IANAZone.isValidZone(name);
+}
+
+const inZone = (moment: Instant | number, zone: string): DateTime =>
+  DateTime.fromJSDate(new Date(moment), { zone });
+
+/** The date that the wall calendar in a zone shows at a moment. */
+export function dateIn(moment: Instant | number, zone: string): IsoDate {
+  return isoDateOf(inZone(moment, zone));
+}
+
+/** The `HH:mm` that the wall clock in a zone shows at a moment. */
+export function timeIn(moment: Instant | number, zone: string): string {
+  const { hour, minute } = inZone(moment, zone);
+  return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** The moment at which a zone's wall clock shows `HH:mm` on a date. */
+export function instantAt(date: IsoDate, time: string, zone: string): Instant {
+  return instantOf(DateTime.fromISO(`${date}T${time}`, { zone }).toMillis());
+}

@@ -1,0 +1,54 @@
+import type { WordingParams } from '../language.ts';
+import { accountEndpoints } from './accounts.ts';
+import type { FieldErrors } from './check.ts';
+import { clockingEndpoints } from './clocking.ts';
+import { companyEndpoints } from './company.ts';
+import { dashboardEndpoints } from './dashboard.ts';
+import type { ReplyOf, RequestOf } from './endpoint.ts';
+import { invoiceEndpoints } from './invoices.ts';
+import { memberEndpoints } from './members.ts';
+import { productionEndpoints } from './production.ts';
+import type { RefusalBody } from './refusals/index.ts';
+import { setupEndpoints } from './setup-endpoints.ts';
+import { syncEndpoints } from './sync.ts';
+
+export const ENDPOINTS = {
+  ...accountEndpoints,
+  ...companyEndpoints,
+  ...memberEndpoints,
+  ...setupEndpoints,
+  ...productionEndpoints,
+  ...clockingEndpoints,
+  ...syncEndpoints,
+  ...dashboardEndpoints,
+  ...invoiceEndpoints,
+} as const;
+
+export type Endpoints = typeof ENDPOINTS;
+export type EndpointName = keyof Endpoints;
+
+/** The server as a client sees it. A call rejects with `Refused` or `Unreachable`. */
+export type Api = {
+  [Name in EndpointName]: (
+    ...request: unknown extends RequestOf<Endpoints[Name]> ? [] : [RequestOf<Endpoints[Name]>]
+  ) => Promise<ReplyOf<Endpoints[Name]>>;
+};
+
+/** Our server answered, and said no. The message is for people. */
+export class Refused extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fields: FieldErrors;
+  readonly params: WordingParams;
+
+  constructor(status: number, { error }: RefusalBody) {
+    super(error.message);
+    this.status = status;
+    this.code = error.code;
+    this.fields = error.fields ?? {};
+    this.params = error.params ?? {};
+  }
+}
+
+/** No answer came in time, or one that is not our server's, such as a Wi-Fi login page. */
+export class Unreachable extends Error {}

@@ -1,0 +1,35 @@
+import { countrySpecs, isValidIBAN } from 'ibantools';
+import { checkVAT, countries } from 'jsvat-next';
+import { z } from 'zod';
+import { nameField, orElse } from './fields.ts';
+import { problem } from './problems.ts';
+
+/** A registered number, stored without its spaces, dots and hyphens, in upper case. */
+const registration = z.string().overwrite((value) => value.replace(/[\s.-]/g, '').toUpperCase());
+const isPlain = (value: string): boolean => /^[A-Z0-9]{1,34}$/.test(value);
+
+export const ibanField = registration.refine(
+  (value) => isPlain(value) && isValidIBAN(value),
+  problem('iban'),
+);
+export const vatNumberField = registration.refine(
+  (value) => isPlain(value) && /^[A-Z]{2}/.test(value) && checkVAT(value, countries).isValid,
+  problem('vat_number'),
+);
+export const cocNumberField = registration.refine(isPlain, problem('coc_number'));
+
+const countryField = registration.refine((code) => Object.hasOwn(countrySpecs, code), problem('country'));
+
+export const addressFields = {
+  address: nameField,
+  postcode: nameField.max(20),
+  city: nameField,
+  country: orElse(countryField, 'NL'),
+};
+
+/** In the Netherlands the chamber of commerce number has 8 digits; other countries have their own forms. */
+export const dutchCocCheck = z.refine<{ country: string; cocNumber: string | null }>(
+  ({ country, cocNumber }) => country !== 'NL' || typeof cocNumber !== 'string' || /^\d{8}$/.test(cocNumber),
+  // Runs beside other fields' errors, so that a form shows them all at once.
+  { ...problem('coc_number'), path: ['cocNumber'], when: ({ value }) => value instanceof Object },
+);

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { resource, workListQuery, type Endpoint } from './endpoint.ts';
+import { dateField, idField, instantField, noteField, optional } from './fields.ts';
+import { problem } from './problems.ts';
+
+const reasonField = noteField.min(1);
+
+export const clockOutInput = z.object({ memberId: idField, at: instantField });
+export type ClockOutInput = z.output<typeof clockOutInput>;
+
+export const clockInInput = clockOutInput.extend({ id: idField, locationId: idField });
+export type ClockInInput = z.output<typeof clockInInput>;
+
+export const clockEntryInput = z
+  .object({
+    memberId: idField,
+    locationId: idField,
+    start: instantField,
+    end: optional(instantField),
+    date: optional(dateField),
+    editReason: reasonField,
+    updatedAt: instantField,
+  })
+  .refine(({ start, end }) => end === null || end > start, { ...problem('end_before_start'), path: ['end'] });
+export type ClockEntryInput = z.output<typeof clockEntryInput>;
+
+export const clockEntryRecord = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  locationId: z.string(),
+  date: z.string(),
+  start: z.string(),
+  end: z.string().nullable(),
+  hours: z.number(),
+  flagged: z.boolean(),
+  syncedLater: z.boolean(),
+  editedBy: z.string().nullable(),
+  editReason: z.string().nullable(),
+  updatedAt: z.string(),
+});
+export type ClockEntry = z.output<typeof clockEntryRecord>;
+
+const entries = resource({
+  path: '/clock-entries',
+  noun: 'a clock entry',
+  record: clockEntryRecord,
+  input: clockEntryInput,
+  query: workListQuery,
+  read: 'work',
+  write: 'leadCrew',
+});
+
+export const clockingEndpoints = {
+  clockIn: {
+    method: 'post',
+    path: '/clock-in',
+    summary: 'Clock a member in',
+    access: 'work',
+    body: clockInInput,
+    reply: clockEntryRecord.nullable(),
+  },
+  clockOut: {
+    method: 'post',
+    path: '/clock-out',
+    summary: 'Clock a member out',
+    access: 'work',
+    body: clockOutInput,
+    reply: clockEntryRecord.nullable(),
+  },
+  listClockEntries: entries.list,
+  getClockEntry: entries.get,
+  putClockEntry: entries.put,
+  deleteClockEntry: { ...entries.remove, query: z.object({ reason: reasonField }) },
+} as const satisfies Record<string, Endpoint>;
