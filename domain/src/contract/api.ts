@@ -5,7 +5,7 @@ import { clockingEndpoints } from './clocking.ts';
 import { companyEndpoints } from './company.ts';
 import { dashboardEndpoints } from './dashboard.ts';
 import type { ReplyOf, RequestOf } from './endpoint.ts';
-import { invoiceEndpoints } from './invoices.ts';
+import { invoiceEndpoints } from './invoice-endpoints.ts';
 import { memberEndpoints } from './members.ts';
 import { productionEndpoints } from './production.ts';
 import type { RefusalBody } from './refusals/index.ts';

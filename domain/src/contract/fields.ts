@@ -14,7 +14,7 @@ const text = z
 const inKnownYears = (value: string): boolean => value >= '1900' && value < '3000';
 
 export const idField = z.guid().toLowerCase();
-export const dateField = z.iso.date().refine(inKnownYears, problem('date'));
+export const dateField = z.iso.date({ abort: true }).refine(inKnownYears, problem('date'));
 export const instantField = z.iso
   .datetime({ offset: true, abort: true })
   .refine(inKnownYears, problem('instant'))

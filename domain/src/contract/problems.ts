@@ -24,6 +24,19 @@ const PROBLEMS = {
   id: { nl: 'Dit is geen UUID.', en: 'This is not a UUID.' },
   date: { nl: 'Dit is geen geldige datum (JJJJ-MM-DD).', en: 'This is not a valid date (YYYY-MM-DD).' },
   instant: { nl: 'Dit is geen geldig tijdstip (ISO 8601).', en: 'This is not a valid time (ISO 8601).' },
+  time: { nl: 'Typ een tijd, zoals 06:30.', en: 'Type a time, such as 06:30.' },
+  period_reversed: {
+    nl: 'De einddatum ligt voor de begindatum.',
+    en: 'The end date is before the start date.',
+  },
+  period_over_years: {
+    nl: 'Kies een periode van hoogstens {limit} jaar.',
+    en: 'Choose a period of at most {limit} years.',
+  },
+  period_over_month: {
+    nl: 'Een factuur beslaat hoogstens één maand.',
+    en: 'An invoice covers at most one month.',
+  },
   email: { nl: 'Dit is geen e-mailadres.', en: 'This is not an e-mail address.' },
   code: { nl: 'De code heeft 8 cijfers.', en: 'The code has 8 digits.' },
   iban: { nl: 'Dit IBAN klopt niet. Kijk de cijfers na.', en: 'This IBAN is not right. Check its digits.' },

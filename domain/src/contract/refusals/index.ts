@@ -4,7 +4,6 @@ import type { FieldErrors } from '../check.ts';
 import { accountRefusals } from './accounts.ts';
 import type { RefusalStatus } from './catalogue.ts';
 import { clockingRefusals } from './clocking.ts';
-import { dashboardRefusals } from './dashboard.ts';
 import { generalRefusals } from './general.ts';
 import { invoiceRefusals } from './invoices.ts';
 import { setupRefusals } from './setup.ts';
@@ -14,7 +13,6 @@ export const REFUSALS = {
   ...accountRefusals,
   ...setupRefusals,
   ...clockingRefusals,
-  ...dashboardRefusals,
   ...invoiceRefusals,
 } as const;
 
