@@ -34,7 +34,6 @@ const EU: Record<string, Wording> = {
 const NAMES: Record<string, Wording> = {
   ...EU,
   CH: { nl: 'Zwitserland', en: 'Switzerland' },
-  FO: { nl: 'Faeröer', en: 'Faroe Islands' },
   GB: { nl: 'Verenigd Koninkrijk', en: 'United Kingdom' },
   IS: { nl: 'IJsland', en: 'Iceland' },
   NO: { nl: 'Noorwegen', en: 'Norway' },

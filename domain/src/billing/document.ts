@@ -14,10 +14,14 @@ export function productTitle({ speciesName, sizeLabel }: ProductName): string {
 /** Names the lines, and puts them in their printed order: by species, size and price. */
 export function nameLines(
   amounts: Amounts,
-  productOf: (sizeId: string) => ProductName & { sortOrder: number },
+  products: readonly (ProductName & { sizeId: string; sortOrder: number })[],
 ): Amounts<InvoiceLine> {
   const named = amounts.lines.map((line) => {
-    const { speciesName, sizeLabel, sortOrder } = productOf(line.sizeId);
+    const {
+      speciesName = '',
+      sizeLabel = '',
+      sortOrder = 0,
+    } = products.find(({ sizeId }) => sizeId === line.sizeId) ?? {};
     return { ...line, speciesName, sizeLabel, sortOrder };
   });
   const sorted = sortBy(named, [

@@ -10,7 +10,7 @@ import { INVOICE_WORDS, invoiceTitle, paymentInstruction, printedIban } from './
 
 /**
  * The page that both the phone and the server print. A printer without fonts of its own passes
- * `@font-face` rules for Inter.
+ * `@font-face` rules for Roboto.
  */
 export function invoiceHtml(invoice: InvoiceDocument, fontFaces = ''): string {
   const { language, corrects, supplier, customer } = invoice;

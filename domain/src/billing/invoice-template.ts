@@ -2,12 +2,12 @@ const STYLE = `
   @page {
     size: A4;
     margin: 18mm 18mm 20mm;
-    @bottom-left { content: '{{number}}'; font: 8pt Inter, sans-serif; color: #64748b; }
-    @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Inter, sans-serif; color: #64748b; }
+    @bottom-left { content: '{{number}}'; font: 8pt Roboto, sans-serif; color: #64748b; }
+    @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Roboto, sans-serif; color: #64748b; }
   }
   * { box-sizing: border-box; margin: 0; }
   /* Substituted glyphs, such as ligatures and tabular digits, would not copy out of the PDF as typed. */
-  html { font: 9.5pt/1.45 Inter, system-ui, sans-serif; font-variant-ligatures: none; color: #1e293b; }
+  html { font: 9.5pt/1.45 Roboto, system-ui, sans-serif; font-variant-ligatures: none; color: #1e293b; }
   body { overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   h1 { font-size: 24pt; line-height: 1.1; color: #047857; }
   h2 { font-size: 13pt; color: #047857; }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { WordingParams } from '../language.ts';
 import { accountEndpoints } from './accounts.ts';
 import type { FieldErrors } from './check.ts';
@@ -22,6 +23,13 @@ export const ENDPOINTS = {
   ...syncEndpoints,
   ...dashboardEndpoints,
   ...invoiceEndpoints,
+  getHealth: {
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the server is ready',
+    access: 'anyone',
+    reply: z.object({ status: z.literal('ok') }),
+  },
 } as const;
 
 export type Endpoints = typeof ENDPOINTS;

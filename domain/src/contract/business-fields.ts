@@ -1,5 +1,5 @@
 import { countrySpecs, isValidIBAN } from 'ibantools';
-import { checkVAT, countries } from 'jsvat-next';
+import { euVat, stdnum } from 'stdnum';
 import { z } from 'zod';
 import { nameField, orElse } from './fields.ts';
 import { problem } from './problems.ts';
@@ -12,8 +12,21 @@ export const ibanField = registration.refine(
   (value) => isPlain(value) && isValidIBAN(value),
   problem('iban'),
 );
+/** The checks for each prefix of a VAT number. Greece's is EL. */
+const VAT_CHECKS = new Map(
+  Object.entries({
+    ...euVat,
+    GR: [],
+    EL: euVat.GR,
+    GB: [stdnum.GB?.vat],
+    NO: [stdnum.NO?.mva],
+    IS: [stdnum.IS?.vsk],
+  }),
+);
+
 export const vatNumberField = registration.refine(
-  (value) => isPlain(value) && /^[A-Z]{2}/.test(value) && checkVAT(value, countries).isValid,
+  (value) =>
+    isPlain(value) && VAT_CHECKS.get(value.slice(0, 2))?.some((check) => check?.validate(value).isValid),
   problem('vat_number'),
 );
 export const cocNumberField = registration.refine(isPlain, problem('coc_number'));

@@ -79,7 +79,7 @@ interface Resource<Item extends z.ZodType, Input extends z.ZodType, Query extend
   write: Permission;
 }
 
-type Route<Extra> = Pick<Endpoint, 'method' | 'path' | 'summary' | 'access' | 'status'> & Extra;
+type Route<Extra> = Pick<Endpoint, 'method' | 'path' | 'summary' | 'status'> & { access: Permission } & Extra;
 type RecordRoute<Extra = unknown> = Route<{ path: `${string}/{id}` } & Extra>;
 
 interface ResourceEndpoints<Item extends z.ZodType, Input extends z.ZodType, Query extends z.ZodObject> {

@@ -12,10 +12,9 @@ const WRITTEN = ['date', 'locationId', 'speciesId', 'sizeId', 'grossKg', 'netKg'
  */
 export function judgeBatchWrite(
   input: BatchInput,
-  stored: (BatchInput & Pick<Batch, 'invoiceId'>) | 'deleted' | undefined,
+  stored: (BatchInput & Pick<Batch, 'invoiceId'>) | undefined,
   { now, timeZone }: { now: number; timeZone: string },
 ): 'write' | 'repeat' {
-  if (stored === 'deleted') throw new Refusal('deleted');
   if (stored && WRITTEN.every((field) => stored[field] === input[field])) return 'repeat';
   if (stored?.invoiceId) throw new Refusal('invoiced');
   refuseStampAhead(input.updatedAt, now);

@@ -34,3 +34,8 @@ export function yieldOf(netKg: number, grossKg: number | null | undefined): numb
 export function hasAtMostDecimals(value: number, decimals: number): boolean {
   return new Big(value).round(decimals, Big.roundDown).eq(value);
 }
+
+/** Rounds a figure that was worked out in doubles, without letting their error tip a half. */
+export function roundedShare(value: number, decimals = 2): number {
+  return rounded(new Big(value.toPrecision(13)), decimals);
+}

@@ -148,6 +148,26 @@ describe('records', () => {
     expect(check(companyInput, { ...company, [field]: typed }, 'en').value[field]).toBe(stored);
   });
 
+  test.each([
+    'DE136695976',
+    'FR40303265045',
+    'DK13585628',
+    'PL8567346215',
+    'ESB58378431',
+    'IT00743110157',
+    'PT501964843',
+    'IE6433435F',
+    'ATU13585627',
+    'SE123456789701',
+    'EL094259216',
+    'GB980780684',
+    'NO995525828MVA',
+    'IS00621',
+    'CHE107787577IVA',
+  ])('%s is a VAT number', (vatNumber) => {
+    expect(check(clientInput, { ...client, vatNumber }, 'en').ok).toBe(true);
+  });
+
   test('an e-mail address matches whatever its case or outer spaces', () => {
     expect(check(loginInput, { email: ' Anna@Example.COM ', password: 'x' }, 'en').value.email).toBe(
       'anna@example.com',

@@ -31,6 +31,11 @@ export const generalRefusals = {
     en: 'This batch has been invoiced. It can change only after a correction invoice.',
   },
   invalid: { status: 422, nl: 'Controleer de invoer. {problems}', en: 'Check the input. {problems}' },
+  bad_cursor: {
+    status: 422,
+    nl: 'Deze cursor komt niet van de server.',
+    en: 'This cursor did not come from the server.',
+  },
   date_too_late: {
     status: 422,
     nl: 'De datum mag niet na morgen liggen.',
