@@ -33,3 +33,12 @@ export function timeIn(moment: Instant | number, zone: string): string {
 export function instantAt(date: IsoDate, time: string, zone: string): Instant {
   return instantOf(DateTime.fromISO(`${date}T${time}`, { zone }).toMillis());
 }
+
+/** Date pickers speak in times of the device's own zone. These two go there and back without shifting the day. */
+export function localNoonOf(date: IsoDate): Date {
+  return DateTime.fromISO(`${date}T12:00`).toJSDate();
+}
+
+export function dateOfLocalTime(time: Date): IsoDate {
+  return isoDateOf(DateTime.fromJSDate(time));
+}

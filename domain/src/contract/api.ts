@@ -9,7 +9,7 @@ import type { ReplyOf, RequestOf } from './endpoint.ts';
 import { invoiceEndpoints } from './invoice-endpoints.ts';
 import { memberEndpoints } from './members.ts';
 import { productionEndpoints } from './production.ts';
-import type { RefusalBody } from './refusals/index.ts';
+import type { RefusalBody, RefusalCode } from './refusals/index.ts';
 import { setupEndpoints } from './setup-endpoints.ts';
 import { syncEndpoints } from './sync.ts';
 
@@ -60,3 +60,10 @@ export class Refused extends Error {
 
 /** No answer came in time, or one that is not our server's, such as a Wi-Fi login page. */
 export class Unreachable extends Error {}
+
+/** For `catch`: lets one refusal pass, and throws anything else again. */
+export function unlessRefusedAs(code: RefusalCode): (error: unknown) => void {
+  return (error) => {
+    if (!(error instanceof Refused && error.code === code)) throw error;
+  };
+}

@@ -1,0 +1,72 @@
+import { HOUR_MS, isRunning, type Member, type Shift } from '@graat/domain';
+import { omit } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useNow, useToday } from '../../../hooks/useClock.ts';
+import { useAppSelector } from '../../../hooks/useRuntime.ts';
+import type { CrewMove } from '../../../navigation/routes.ts';
+import { useSetup } from '../../setup/hooks/useSetup.ts';
+import { useSync } from '../../sync/hooks/useSync.ts';
+import { selectLatestShifts, selectShiftsByLocation } from '../store/selectors.ts';
+import { usePunches } from './usePunches.ts';
+
+export interface CrewMember extends Member {
+  state: 'working' | 'onBreak' | 'elsewhere' | 'off';
+  /** Their latest entry, wherever that was. */
+  latest: Shift | undefined;
+  /** Ticked at first when the crew is clocked in. */
+  expected: boolean;
+}
+
+/** After this long, a break was the end of the day. */
+const LONGEST_BREAK_MS = 4 * HOUR_MS;
+
+/** Every active member, as seen from one location. */
+export function useCrew(locationId: string): CrewMember[] {
+  const [{ members }, now, today] = [useSetup(), useNow(), useToday()];
+  const latestShifts = useAppSelector(selectLatestShifts);
+  const here = useAppSelector(selectShiftsByLocation)[locationId];
+  const breaks = useAppSelector(({ memory }) => memory.breaks);
+
+  return useMemo(() => {
+    function stateAfter(shift: Shift | undefined): CrewMember['state'] {
+      if (shift && isRunning(shift, now)) return shift.locationId === locationId ? 'working' : 'elsewhere';
+      const paused =
+        shift?.end &&
+        shift.locationId === locationId &&
+        breaks[shift.memberId] === shift.end &&
+        now - Date.parse(shift.end) < LONGEST_BREAK_MS;
+      return paused ? 'onBreak' : 'off';
+    }
+    const crewOn = (day: string | undefined): Set<string> =>
+      new Set(here?.filter(({ date }) => date === day).map(({ memberId }) => memberId));
+    const [todays, previous] = [crewOn(today), crewOn(here?.filter(({ date }) => date < today).at(-1)?.date)];
+    const atWork = here?.some((shift) => isRunning(shift, now));
+    // While others are still at work, whoever has clocked out today has gone home.
+    const isExpected = (id: string): boolean => (todays.has(id) ? !atWork : previous.has(id));
+
+    return members
+      .filter(({ active }) => active)
+      .map((member) => {
+        const latest = latestShifts[member.id];
+        const state = stateAfter(latest);
+        return { ...member, latest, state, expected: state === 'off' && isExpected(member.id) };
+      });
+  }, [members, latestShifts, here, breaks, locationId, now, today]);
+}
+
+/** A break is only the gap between two entries; the phone remembers whom to offer for Resume. */
+export function useCrewMove(
+  locationId: string,
+): (move: CrewMove, members: readonly CrewMember[]) => Promise<void> {
+  const { clockIn, clockOut } = usePunches();
+  const { memorize } = useSync();
+  const breaks = useAppSelector(({ memory }) => memory.breaks);
+  return async (move, members) => {
+    const ids = members.map(({ id }) => id);
+    if (move === 'in' || move === 'resume') return clockIn(ids, locationId);
+    const stopped = await clockOut(
+      members.flatMap(({ state, latest }) => (state === 'working' && latest ? [latest] : [])),
+    );
+    memorize({ breaks: move === 'break' ? { ...breaks, ...stopped } : omit(breaks, ids) });
+  };
+}

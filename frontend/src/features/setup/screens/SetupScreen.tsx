@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  CardList,
+  Chips,
+  EmptyState,
+  PickerField,
+  Row,
+  Screen,
+  type IconName,
+} from '../../../components/index.ts';
+import { useWords } from '../../../i18n/useWords.ts';
+import { useNavigate, type SetupTab, type TabProps } from '../../../navigation/routes.ts';
+import { useBatches } from '../../production/hooks/useBatches.ts';
+import { SyncBanner } from '../../sync/components/SyncBanner.tsx';
+import { useSync } from '../../sync/hooks/useSync.ts';
+import { ProgressCard } from '../components/ProgressCard.tsx';
+import { FORMS, STEPS, useStepsLeft, type Step } from '../hooks/useProgress.ts';
+import { optionsOf, preselect, useSetup } from '../hooks/useSetup.ts';
+import { useSetupSections } from '../hooks/useSetupSections.tsx';
+
+/** Each tab's icon, and the lists that must have something before it can. */
+const TABS: Record<SetupTab, { icon: IconName; needs: Step[] }> = {
+  clients: { icon: 'business-outline', needs: [] },
+  locations: { icon: 'location-outline', needs: ['clients'] },
+  species: { icon: 'fish-outline', needs: [] },
+  sizes: { icon: 'resize-outline', needs: ['species'] },
+  rates: { icon: 'pricetag-outline', needs: ['clients', 'species', 'sizes'] },
+  members: { icon: 'people-outline', needs: [] },
+};
+
+export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElement {
+  const tab = route.params?.tab ?? 'clients';
+  const { t } = useWords();
+  const navigate = useNavigate();
+  const setup = useSetup();
+  const stepsLeft = useStepsLeft();
+  const [startedUnready] = useState(stepsLeft.length > 0);
+  const awaitsFirstBatch = useBatches().length === 0 && startedUnready;
+  const [pickedClientId, setClientId] = useState<string>();
+  const clients = optionsOf(setup.clients);
+  const clientId = preselect(clients, pickedClientId, clients[0]?.value);
+
+  // The owner is always on the list of employees.
+  const isEmpty = setup[tab].length === (tab === 'members' ? 1 : 0);
+  const missing = TABS[tab].needs.find((step) => stepsLeft.includes(step));
+  const adding = missing ?? tab;
+  const add = (
+    <Button
+      icon="add"
+      label={t(`setup.${adding}.add`)}
+      onPress={() => (adding === 'rates' ? navigate('RateForm', { clientId }) : navigate(FORMS[adding], {}))}
+    />
+  );
+  const pickCommon = adding === 'species' && (
+    <Button kind="secondary" label={t('setup.species.common')} onPress={() => navigate('CommonSpecies')} />
+  );
+  const prompt = (
+    <EmptyState icon={TABS[tab].icon} title={t(`setup.${tab}.first`)} message={t(`setup.${tab}.why`)}>
+      {add}
+      {pickCommon}
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('common.tabs.Setup')} banner={<SyncBanner />} footer={!isEmpty && add}>
+      <CardList
+        header={
+          <>
+            <Chips
+              label={t('common.tabs.Setup')}
+              options={[...STEPS, 'members' as const].map((value) => ({
+                value,
+                label: t(`setup.${value}.tab`),
+              }))}
+              value={tab}
+              onChange={(chosen) => navigation.setParams({ tab: chosen })}
+            />
+            {(stepsLeft.length > 0 || awaitsFirstBatch) && tab !== 'members' && <ProgressCard />}
+            {tab === 'rates' && !isEmpty && (
+              <PickerField
+                label={t('common.client')}
+                options={clients}
+                value={clientId}
+                onChange={setClientId}
+              />
+            )}
+          </>
+        }
+        sections={useSetupSections(tab, clientId)}
+        renderRow={(row, first) => <Row {...row} first={first} />}
+        empty={prompt}
+        footer={isEmpty ? tab === 'members' && prompt : pickCommon}
+        onRefresh={useSync().run}
+      />
+    </Screen>
+  );
+}

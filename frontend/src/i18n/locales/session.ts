@@ -1,0 +1,78 @@
+export const en = {
+  tagline: 'Kilograms, hours and invoices for filleting crews',
+  password: 'Password',
+  signIn: 'Sign in',
+  forgot: 'Forgot your password?',
+  invited: 'I have an invitation',
+  newCompany: 'Sign up a new company',
+  expired: 'Sign in again',
+  expiredDetail: 'Unsynced work is safe on this phone.',
+  yourName: 'Your name',
+  sendCode: 'Send code',
+  haveCode: 'I already have a code',
+  code: 'Code of 8 digits',
+  codeIntro: 'Enter the code from the e-mail, and choose a password.',
+  newPassword: 'New password',
+  passwordHint: 'At least 10 characters.',
+  continue: 'Continue',
+  sendAgain: 'Send a new code',
+  sentAgain: 'A new code is on its way',
+  signUp: {
+    title: 'Sign up',
+    intro: 'First your own account, then your company. We will mail you a code.',
+    sent: 'We have sent a code to {{email}}. It is valid for 30 minutes.',
+  },
+  reset: {
+    title: 'Reset password',
+    intro: 'We will mail you a code, with which you choose a new password.',
+    sent: 'If {{email}} has an account, a code is on its way. It is valid for 30 minutes.',
+  },
+  invitation: { title: 'Accept invitation' },
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'The company’s data is erased from this phone. Signing in again needs a connection.',
+  signOutUnsynced_one:
+    '{{count}} change has not been synced. It stays on this phone until you sign in here again.',
+  signOutUnsynced_other:
+    '{{count}} changes have not been synced. They stay on this phone until you sign in here again.',
+};
+
+export const nl: typeof en = {
+  tagline: 'Kilo’s, uren en facturen voor fileerploegen',
+  password: 'Wachtwoord',
+  signIn: 'Inloggen',
+  forgot: 'Wachtwoord vergeten?',
+  invited: 'Ik ben uitgenodigd',
+  newCompany: 'Nieuw bedrijf aanmelden',
+  expired: 'Log opnieuw in',
+  expiredDetail: 'Niet verzonden werk blijft op deze telefoon.',
+  yourName: 'Je naam',
+  sendCode: 'Code sturen',
+  haveCode: 'Ik heb al een code',
+  code: 'Code van 8 cijfers',
+  codeIntro: 'Vul de code uit de e-mail in en kies een wachtwoord.',
+  newPassword: 'Nieuw wachtwoord',
+  passwordHint: 'Minstens 10 tekens.',
+  continue: 'Doorgaan',
+  sendAgain: 'Nieuwe code sturen',
+  sentAgain: 'Er komt een nieuwe code aan',
+  signUp: {
+    title: 'Aanmelden',
+    intro: 'Eerst je eigen account, daarna je bedrijf. We mailen je een code.',
+    sent: 'We hebben een code gestuurd naar {{email}}. Die is 30 minuten geldig.',
+  },
+  reset: {
+    title: 'Wachtwoord herstellen',
+    intro: 'We mailen je een code waarmee je een nieuw wachtwoord kiest.',
+    sent: 'Als {{email}} een account heeft, komt er een code aan. Die is 30 minuten geldig.',
+  },
+  invitation: { title: 'Uitnodiging aannemen' },
+  signOut: 'Uitloggen',
+  signOutTitle: 'Uitloggen?',
+  signOutMessage:
+    'De bedrijfsgegevens worden van deze telefoon gewist. Voor opnieuw inloggen is verbinding nodig.',
+  signOutUnsynced_one:
+    '{{count}} wijziging is nog niet verzonden. Die blijft op deze telefoon tot je hier weer inlogt.',
+  signOutUnsynced_other:
+    '{{count}} wijzigingen zijn nog niet verzonden. Ze blijven op deze telefoon tot je hier weer inlogt.',
+};

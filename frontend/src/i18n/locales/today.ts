@@ -1,0 +1,33 @@
+export const en = {
+  night: 'Hello',
+  morning: 'Good morning',
+  afternoon: 'Good afternoon',
+  evening: 'Good evening',
+  week: 'week {{week}}',
+  idle: 'Nothing yet today',
+  allBatches: 'All {{total}} batches',
+  earlier: 'All batches',
+  earlierDetail: 'Any period, with totals',
+  notClockedIn: 'You are not clocked in',
+  workedToday: 'You worked {{hours}} h today',
+  hoursToday: 'hours today',
+  hoursThisWeek: 'hours this week',
+  entries: 'Your times',
+};
+
+export const nl: typeof en = {
+  night: 'Goedenacht',
+  morning: 'Goedemorgen',
+  afternoon: 'Goedemiddag',
+  evening: 'Goedenavond',
+  week: 'week {{week}}',
+  idle: 'Vandaag nog niets',
+  allBatches: 'Alle {{total}} partijen',
+  earlier: 'Alle partijen',
+  earlierDetail: 'Elke periode, met totalen',
+  notClockedIn: 'Je bent niet ingeklokt',
+  workedToday: 'Je hebt vandaag {{hours}} uur gewerkt',
+  hoursToday: 'uur vandaag',
+  hoursThisWeek: 'uur deze week',
+  entries: 'Je tijden',
+};
