@@ -1,0 +1,1 @@
+module.exports = require('@graat/frontend/babel.config.cjs');
