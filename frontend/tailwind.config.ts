@@ -17,7 +17,8 @@ export default {
   // Each weight of Inter is its own family, so `font-bold` picks a family and not a weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors,
+    // Tailwind's base styles give placeholders this grey.
+    colors: { ...colors, gray: { 400: colors.muted } },
     fontFamily: fonts,
     fontSize: inPixels(textSizes),
     borderRadius: inPixels(radii),

@@ -57,31 +57,32 @@ async function addIncidents(
   }
 }
 
+/** Redeems the next code that is mailed to an address, with the test password, and gives the token. */
+export async function redeemCode({ url, mail }: DevServer, email: string): Promise<string> {
+  const { code = '' } = await mail.take(email);
+  const visitor = httpApi(url)(null, () => 'en');
+  return (await visitor.confirmCode({ body: { email, code, password: TEST_PASSWORD } })).token;
+}
+
 /** Makes a believable company, mostly through the API, with a test login for each role. */
-export async function addSampleCompany(
-  { url, mail, services }: DevServer,
-  plan: Plan,
-): Promise<SampleCompany> {
+export async function addSampleCompany(server: DevServer, plan: Plan): Promise<SampleCompany> {
+  const { url, services } = server;
   const apiFor = (token: string | null): Api => httpApi(url)(token, () => plan.language);
-  const redeem = async (email: string): Promise<string> => {
-    const { code = '' } = await mail.take(email);
-    return (await apiFor(null).confirmCode({ body: { email, code, password: TEST_PASSWORD } })).token;
-  };
   const today = dateIn(services.clock(), DEFAULT_TIME_ZONE);
 
   await apiFor(null).register({ body: { name: 'Geertje Kramer', email: TEST_LOGINS.owner } });
-  const ownerToken = await redeem(TEST_LOGINS.owner);
+  const ownerToken = await redeemCode(server, TEST_LOGINS.owner);
   const owner = apiFor(ownerToken);
   const company = await owner.createCompany({ body: COMPANY });
   const setup = await addSetup(owner, plan, today);
   const tokens = {
     owner: ownerToken,
-    leader: await redeem(TEST_LOGINS.leader),
-    employee: await redeem(TEST_LOGINS.employee),
+    leader: await redeemCode(server, TEST_LOGINS.leader),
+    employee: await redeemCode(server, TEST_LOGINS.employee),
   };
 
   await addWork(services, company.id, plan, setup, today);
   await addIncidents(apiFor(tokens.leader), plan, setup, services.clock());
-  await addInvoices(owner, plan, setup.clientIds, today);
+  await addInvoices(services, owner, plan, setup.clientIds, today);
   return { ...setup, tokens };
 }

@@ -1,18 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, periodAround, type Api, type Invoice, type IsoDate } from '@graat/domain';
+import type { Services } from '@graat/backend/src/platform/context.ts';
+import {
+  DEFAULT_TIME_ZONE,
+  addDays,
+  instantAt,
+  periodAround,
+  type Api,
+  type Invoice,
+  type IsoDate,
+} from '@graat/domain';
+import sql from 'sql-template-tag';
 import { UNREACHABLE_INBOX } from '../stand-ins/accounting.ts';
 import { COMPANY } from './names.ts';
 import type { Plan } from './plans.ts';
 
 /** Invoices everything before last week, and leaves the latest invoices in every status. */
 export async function addInvoices(
+  services: Services,
   owner: Api,
   plan: Plan,
   clientIds: string[],
   today: IsoDate,
 ): Promise<void> {
-  const finalize = ({ id, total }: Invoice): Promise<Invoice> =>
-    owner.finalizeInvoice({ id, body: { expectedTotal: total } });
   const drafts: Invoice[] = [];
   const days = 7 * plan.invoiceWeeks;
   for (
@@ -29,7 +38,18 @@ export async function addInvoices(
       else await owner.deleteInvoice(draft);
     }
   }
-  for (const draft of drafts.slice(1).reverse()) await finalize(draft);
+
+  // Each is finalized on the Monday after its period, and the older ones were sent there and then.
+  const { clock } = services;
+  for (const { id, total, periodTo } of drafts.slice(1).reverse()) {
+    services.clock = () => Date.parse(instantAt(addDays(periodTo, 1), '09:14', DEFAULT_TIME_ZONE));
+    await owner.finalizeInvoice({ id, body: { expectedTotal: total } });
+  }
+  services.clock = clock;
+  const olderIds = drafts.slice(5).map(({ id }) => id);
+  await services.db.all(
+    sql`update invoices set sent_at = issued_at, exported_at = issued_at where id = any(${olderIds}::uuid[])`,
+  );
 
   const [, , sent, failed, exported] = drafts;
   if (!sent || !failed || !exported) return;

@@ -43,7 +43,7 @@ async function addPricedSpecies(
 
   // A first price, today's and a coming one, in cents away from today's.
   const history = [
-    { days: -plan.days - 7, cents: -5 },
+    { days: -plan.days - 35, cents: -5 },
     { days: -28, cents: 0 },
     { days: 84, cents: 5 },
   ];

@@ -3,7 +3,7 @@ import {
   LANGUAGES,
   LIMITS,
   Refusal,
-  check,
+  checkOrRefuse,
   idField,
   may,
   type Endpoint,
@@ -36,16 +36,12 @@ async function permit(c: Context, { access }: Endpoint, visit: Visit): Promise<V
 }
 
 async function parse(c: Context, { query, body }: Endpoint): Promise<object> {
-  const checked = <S extends z.ZodType>(schema: S, input: unknown): z.output<S> => {
-    const result = check(schema, input, languageOf(c));
-    if (!result.ok) throw Refusal.ofFields(result.fields);
-    return result.value;
-  };
+  const language = languageOf(c);
   const json = (): Promise<unknown> => c.req.json().catch(() => Promise.reject(new Refusal('not_json')));
   return {
-    ...checked(pathParams, c.req.param()),
-    query: query && checked(query, c.req.query()),
-    body: body && checked(body, await json()),
+    ...checkOrRefuse(pathParams, c.req.param(), language),
+    query: query && checkOrRefuse(query, c.req.query(), language),
+    body: body && checkOrRefuse(body, await json(), language),
   };
 }
 

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { WordingParams } from '../language.ts';
 import { accountEndpoints } from './accounts.ts';
@@ -41,6 +42,27 @@ export type Api = {
     ...request: unknown extends RequestOf<Endpoints[Name]> ? [] : [RequestOf<Endpoints[Name]>]
   ) => Promise<ReplyOf<Endpoints[Name]>>;
 };
+
+export interface AnyRequest {
+  id?: string;
+  query?: object;
+  body?: unknown;
+}
+
+/** An `Api` that answers every endpoint through one function. */
+export function apiFrom(call: (name: EndpointName, request: AnyRequest) => Promise<unknown>): Api {
+  return mapValues(
+    ENDPOINTS,
+    (_, name) =>
+      (request: AnyRequest = {}) =>
+        call(name, request),
+  ) as Api;
+}
+
+/** Calls an endpoint whose name is known only at run time. */
+export function callApi(api: Api, name: EndpointName, request: AnyRequest | undefined): Promise<unknown> {
+  return (api[name] as (request: unknown) => Promise<unknown>)(request);
+}
 
 /** Our server answered, and said no. The message is for people. */
 export class Refused extends Error {

@@ -3,6 +3,7 @@ import type { Language } from '../language.ts';
 import { numberFormats } from '../quantities/number-formats.ts';
 import { readTypedNumber } from '../quantities/typed-number.ts';
 import { describeIssue, describeProblem } from './problems.ts';
+import { Refusal } from './refusals/index.ts';
 
 /** A message for each field that is wrong. The key of the input as a whole is `body`. */
 export type FieldErrors = Record<string, string>;
@@ -29,6 +30,17 @@ export function check<S extends z.ZodType>(
     fields[path.join('.') || 'body'] ??= message;
   }
   return { ok: false, fields };
+}
+
+export function checkOrRefuse<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+  language: Language,
+): z.output<S> {
+  const checked = check(schema, input, language);
+  if (checked.ok) return checked.value;
+  const problems = Object.entries(checked.fields).map(([field, message]) => `${field}: ${message}`);
+  throw new Refusal('invalid', { fields: checked.fields, params: { problems: problems.join(' ') } });
 }
 
 /** Checks a form, whose numbers are still text, against the schema that the server uses. */

@@ -67,7 +67,9 @@ export function correctEntry(sheet: Timesheet, id: string, input: ClockEntryInpu
   });
 }
 
-export function removeEntry(sheet: Timesheet, id: string, reason: string, by: string): void {
+export function removeEntry(sheet: Timesheet, id: string, reason: string, by: string): Shift | null {
   const shift = sheet.shifts.find((stored) => stored.id === id);
-  if (shift) applyChange(sheet, { shift, removed: true, audit: { cause: 'corrected', by, reason } });
+  return shift
+    ? applyChange(sheet, { shift, removed: true, audit: { cause: 'corrected', by, reason } })
+    : null;
 }

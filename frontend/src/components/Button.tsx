@@ -43,7 +43,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || inert}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 py-2 ${large ? 'min-h-20' : 'min-h-14'} ${box}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 py-1 ${large ? 'min-h-20' : 'min-h-14'} ${box}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

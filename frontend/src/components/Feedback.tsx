@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
 import { Button } from './Button.tsx';
 import { Icon } from './Icon.tsx';
@@ -31,6 +30,7 @@ interface Feedback {
 }
 
 const FeedbackContext = createContext<Feedback | null>(null);
+const ToastContext = createContext<string | undefined>(undefined);
 const TOAST_MS = 3000;
 
 export function useFeedback(): Feedback {
@@ -66,17 +66,15 @@ function Confirmation({
   );
 }
 
-/** Lies over the title, where it hides no field or key, and lets taps through. */
-function Toast({ message }: { message: string }): ReactElement {
-  const { top } = useSafeAreaInsets();
+/** Takes the place of a screen's title for a moment, where it hides no field or key. */
+export function Toast(): ReactElement | null {
+  const message = useContext(ToastContext);
+  if (!message) return null;
   return (
-    <View className="absolute inset-x-12 items-center" style={{ top: top + 6, pointerEvents: 'none' }}>
-      <View
-        role="status"
-        className="min-h-11 w-full max-w-md flex-row items-center gap-2 rounded-button bg-ink px-3 py-2"
-      >
-        <Icon name="checkmark-circle" tone="tint" />
-        <Text variant="labelStrong" tone="card" className="flex-1">
+    <View className="absolute inset-0 justify-center bg-primary">
+      <View role="status" className="min-h-11 flex-row items-center gap-2 rounded-button bg-card px-3">
+        <Icon name="checkmark-circle" />
+        <Text variant="labelStrong" tone="primary" numberOfLines={2} className="flex-1">
           {message}
         </Text>
       </View>
@@ -107,8 +105,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   );
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {told && <Toast message={told.message} />}
+      <ToastContext value={told?.message}>{children}</ToastContext>
       {asked && <Confirmation question={asked.question} onAnswer={asked.answer} />}
     </FeedbackContext>
   );

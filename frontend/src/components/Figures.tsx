@@ -53,8 +53,8 @@ export function Outcome({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center gap-2 rounded-button border border-tint-border bg-tint px-3 py-1">
-      <View className="flex-1">{children}</View>
+    <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-button border border-tint-border bg-tint px-3 py-1">
+      <View className="min-w-28 flex-1">{children}</View>
       <View className="items-end">
         <Text variant="greeting" tone="primary">
           {value}

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
 import { IconButton } from './Button.tsx';
+import { Toast } from './Feedback.tsx';
 import { Text } from './Text.tsx';
 
 interface Props {
@@ -36,7 +37,7 @@ export function Screen({ title, subtitle, actions, banner, footer, children }: P
           {hasBack && (
             <IconButton icon="arrow-back" tone="card" label={t('common.back')} onPress={navigation.goBack} />
           )}
-          <View className={`flex-1 ${subtitle ? 'py-3' : 'py-1'}`}>
+          <View className={`flex-1 justify-center self-stretch ${subtitle ? 'py-3' : 'py-1'}`}>
             <Text role="heading" variant={subtitle ? 'greeting' : 'title'} tone="card" numberOfLines={2}>
               {title}
             </Text>
@@ -45,6 +46,7 @@ export function Screen({ title, subtitle, actions, banner, footer, children }: P
                 {subtitle}
               </Text>
             )}
+            <Toast />
           </View>
           {actions}
         </View>

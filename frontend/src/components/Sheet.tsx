@@ -5,16 +5,16 @@ import { useReducedMotion } from '../hooks/useReducedMotion.ts';
 import { useWords } from '../i18n/useWords.ts';
 import { Text } from './Text.tsx';
 
-/** A bottom sheet. A tap beside it, or Android's back button, closes it. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: {
+interface Props {
   title: string;
   onClose(): void;
+  /** On Android a scrolling sheet would take the swipes that are meant for its content. */
+  hasOwnScrolling?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A bottom sheet. A tap beside it, or Android's back button, closes it. */
+export function Sheet({ title, onClose, hasOwnScrolling, children }: Props): ReactElement {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -37,7 +37,7 @@ export function Sheet({
           className="w-full max-w-column shrink self-center rounded-t-card bg-card"
           style={{ paddingBottom: bottom }}
         >
-          <ScrollView contentContainerClassName="gap-3 p-4 pt-6">
+          <ScrollView scrollEnabled={!hasOwnScrolling} contentContainerClassName="gap-3 p-4 pt-6">
             <Text role="heading" variant="title">
               {title}
             </Text>

@@ -13,9 +13,10 @@ export interface Action {
   failure: Failure | undefined;
 }
 
-export function useAction(): Action {
+/** A failure is shown only as long as `subject` stays what it was, so that it does not outlive its cause. */
+export function useAction(subject?: string): Action {
   const { language } = useRuntime();
-  const [state, setState] = useState<Partial<Omit<Action, 'run'>>>({});
+  const [state, setState] = useState<Partial<Omit<Action, 'run'>> & { subject?: string }>({});
   const underWay = useRef(false);
   const run: Action['run'] = useCallback(
     async (work, name = 'main') => {
@@ -27,12 +28,12 @@ export function useAction(): Action {
         (error: unknown) => failureOf(error, language()),
       );
       underWay.current = false;
-      setState({ failure });
+      setState({ failure, subject });
       return failure;
     },
-    [language],
+    [language, subject],
   );
-  return { run, running: state.running, failure: state.failure };
+  return { run, running: state.running, failure: state.subject === subject ? state.failure : undefined };
 }
 
 /** Makes a change that needs a connection, and then brings every list up to date. */

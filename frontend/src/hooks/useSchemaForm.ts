@@ -41,9 +41,8 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   guarded = true,
 }: Options<Values, Input> & { check(values: Values): Checked<Input> }): Form<Values> {
   const navigation = useNavigation();
-  const action = useAction();
-  const resolver = (values: Values): object => {
-    const checked = check(values);
+  const resolver = (typed: Values): object => {
+    const checked = check(typed);
     return checked.ok
       ? { values: checked.value, errors: {} }
       : { values: {}, errors: mapValues(checked.fields, (message) => ({ type: 'check', message })) };
@@ -52,6 +51,8 @@ export function useCheckedForm<Values extends FieldValues, Input>({
     defaultValues: defaults as DefaultValues<Values>,
     resolver: resolver as Resolver<Values, unknown, Input>,
   });
+  const values = useWatch({ control: methods.control }) as Values;
+  const action = useAction(JSON.stringify(values));
   const release = useLeaveGuard(methods.formState.isDirty && guarded);
 
   function close(): void {
@@ -72,9 +73,9 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   const shownUnderField = action.failure?.kind === 'refused' && ownFields(action.failure.fields).length > 0;
   return {
     methods: methods as unknown as UseFormReturn,
-    values: useWatch({ control: methods.control }) as Values,
-    set(values) {
-      for (const [name, value] of Object.entries(values)) {
+    values,
+    set(changes) {
+      for (const [name, value] of Object.entries(changes)) {
         methods.setValue(name as Path<Values>, value, {
           shouldDirty: true,
           shouldValidate: methods.formState.isSubmitted,

@@ -1,6 +1,12 @@
-import { ENDPOINTS, Refused, Unreachable, refusalBody, type Api, type Endpoint } from '@graat/domain';
+import {
+  ENDPOINTS,
+  Refused,
+  Unreachable,
+  apiFrom,
+  refusalBody,
+  type Endpoint,
+} from '@graat/domain';
 import axios, { type AxiosResponse } from 'axios';
-import { mapValues } from 'es-toolkit';
 import type { Services } from './services.ts';
 
 const TIMEOUT_MS = 15_000;
@@ -21,21 +27,18 @@ function readReply(endpoint: Endpoint, { status, data, headers }: AxiosResponse)
 export function httpApi(baseURL: string): Services['connect'] {
   const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
   return (token, language) =>
-    mapValues(
-      ENDPOINTS,
-      (endpoint: Endpoint) =>
-        async (request: { id?: string; query?: object; body?: unknown } = {}) => {
-          const response = await http
-            .request({
-              method: endpoint.method,
-              url: endpoint.path.replace('{id}', request.id ?? ''),
-              params: request.query,
-              data: request.body,
-              responseType: endpoint.file ? 'arraybuffer' : undefined,
-              headers: { 'Accept-Language': language(), Authorization: token && `Bearer ${token}` },
-            })
-            .catch((error: Error) => Promise.reject(new Unreachable(error.message)));
-          return readReply(endpoint, response);
-        },
-    ) as Api;
+    apiFrom(async (name, request) => {
+      const endpoint: Endpoint = ENDPOINTS[name];
+      const response = await http
+        .request({
+          method: endpoint.method,
+          url: endpoint.path.replace('{id}', request.id ?? ''),
+          params: request.query,
+          data: request.body,
+          responseType: endpoint.file ? 'arraybuffer' : undefined,
+          headers: { 'Accept-Language': language(), Authorization: token && `Bearer ${token}` },
+        })
+        .catch((error: Error) => Promise.reject(new Unreachable(error.message)));
+      return readReply(endpoint, response);
+    });
 }

@@ -1,10 +1,17 @@
-import type { Api, EndpointName, Language, Page } from '@graat/domain';
+import {
+  callApi,
+  type AnyRequest,
+  type Api,
+  type EndpointName,
+  type Language,
+  type Page,
+} from '@graat/domain';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureOf, type Failure } from './failure.ts';
 
 export interface RemoteCall {
   name: EndpointName;
-  request?: { id?: string; query?: object };
+  request?: AnyRequest;
 }
 
 export interface RemoteAccess {
@@ -14,7 +21,7 @@ export interface RemoteAccess {
 
 /** Makes a call. A list that comes in pages is read to its end. */
 async function call(api: Api, { name, request }: RemoteCall): Promise<unknown> {
-  const reply = await (api[name] as (request: unknown) => Promise<Partial<Page<unknown>>>)(request);
+  const reply = (await callApi(api, name, request)) as Partial<Page<unknown>>;
   if (!reply.hasMore || !reply.items) return reply;
   const rest = (await call(api, {
     name,

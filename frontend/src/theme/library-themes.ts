@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 import { MD3LightTheme, configureFonts, type MD3Theme } from 'react-native-paper';
-import { colors, fonts } from './tokens.ts';
+import { colors, fonts, textSizes } from './tokens.ts';
 
 const face = (fontFamily: string): Theme['fonts']['regular'] => ({ fontFamily, fontWeight: 'normal' });
 
@@ -26,7 +26,7 @@ export const navigationTheme: Theme = {
 /** For the date pickers. */
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: face(fonts.semibold) }),
+  fonts: configureFonts({ config: { ...face(fonts.semibold), fontSize: textSizes.body[0], lineHeight: textSizes.body[1] } }),
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,

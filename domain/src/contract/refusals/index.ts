@@ -50,12 +50,6 @@ export class Refusal extends Error {
     this.details = details;
   }
 
-  /** The refusal of input that failed its schema. */
-  static ofFields(fields: FieldErrors): Refusal {
-    const problems = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
-    return new Refusal('invalid', { fields, params: { problems: problems.join(' ') } });
-  }
-
   bodyIn(language: Language): RefusalBody {
     const { params, field, fields } = this.details;
     const message = phrase(REFUSALS[this.code], language, params);

@@ -1,11 +1,14 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { LOCALES, dateOfLocalTime, localNoonOf, type IsoDate, type Period } from '@graat/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { DatePickerModal, enGB, nl, registerTranslation } from 'react-native-paper-dates';
+import { Calendar as PaperCalendar, enGB, nl, registerTranslation } from 'react-native-paper-dates';
 import { useWords } from '../../i18n/useWords.ts';
 import { paperTheme } from '../../theme/library-themes.ts';
+import { Button } from '../Button.tsx';
 import type { IconName } from '../Icon.tsx';
+import { Sheet } from '../Sheet.tsx';
 
 registerTranslation(LOCALES.nl, nl);
 registerTranslation(LOCALES.en, enGB);
@@ -43,43 +46,46 @@ interface Props {
 }
 
 export function Calendar({ range, period, latest, onPick, onClose }: Props): ReactElement {
-  const { t, language } = useWords();
-  // The picker starts over whenever it is given other Date objects.
-  const [start] = useState(() => ({ from: localNoonOf(period.from), to: localNoonOf(period.to) }));
+  const { t, format, language } = useWords();
+  const [days, setDays] = useState<{ startDate?: Date; endDate?: Date }>(() => ({
+    startDate: localNoonOf(period.from),
+    endDate: localNoonOf(period.to),
+  }));
+  const { startDate, endDate } = days;
   const shared = {
-    visible: true,
     locale: LOCALES[language],
     startWeekOnMonday: true,
-    inputEnabled: false,
-    allowEditing: false,
-    animationType: 'none',
     validRange: { endDate: latest ? localNoonOf(latest) : undefined },
-    saveLabel: t('common.done'),
-    onDismiss: onClose,
-  } as const;
+  };
+  const periodOf = (from: Date | undefined, to = from): Period =>
+    from && to ? { from: dateOfLocalTime(from), to: dateOfLocalTime(to) } : period;
 
-  function pick(from: Date | undefined, to = from): void {
-    if (from && to) onPick({ from: dateOfLocalTime(from), to: dateOfLocalTime(to) });
+  function pick(picked: Period): void {
+    onPick(picked);
     onClose();
   }
 
   return range ? (
-    <DatePickerModal
-      {...shared}
-      mode="range"
-      startDate={start.from}
-      endDate={start.to}
-      startLabel={t('common.from')}
-      endLabel={t('common.to')}
-      onConfirm={({ startDate, endDate }) => pick(startDate, endDate)}
-    />
+    <Sheet
+      hasOwnScrolling
+      title={endDate ? format.period(periodOf(startDate, endDate)) : t('common.chooseLastDay')}
+      onClose={onClose}
+    >
+      <View className="-mx-4 h-[412px]">
+        <PaperCalendar {...shared} mode="range" startDate={startDate} endDate={endDate} onChange={setDays} />
+      </View>
+      <Button label={t('common.done')} onPress={() => pick(periodOf(startDate, endDate))} />
+    </Sheet>
   ) : (
-    <DatePickerModal
-      {...shared}
-      mode="single"
-      date={start.from}
-      onChange={({ date }) => pick(date)}
-      onConfirm={({ date }) => pick(date)}
-    />
+    <Sheet title={t('common.chooseDay')} onClose={onClose}>
+      <View className="-mx-4 h-[460px]">
+        <PaperCalendar
+          {...shared}
+          mode="single"
+          date={startDate}
+          onChange={({ date }) => pick(periodOf(date))}
+        />
+      </View>
+    </Sheet>
   );
 }

@@ -56,6 +56,7 @@ export function TextField({
   useImperativeHandle(ref, () => ({ focus }), []);
   const secret = kind === 'password' || kind === 'newPassword';
   const lit = active ?? focused;
+  const restingTone = lit ? 'primary' : 'muted';
 
   function changeFocus(next: boolean): void {
     setFocused(next);
@@ -71,7 +72,7 @@ export function TextField({
           onPress={focus}
           className="min-h-12 flex-1 justify-center px-2.5 py-1"
         >
-          <Text aria-hidden variant={lit ? 'captionStrong' : 'caption'} tone={lit ? 'primary' : 'muted'}>
+          <Text aria-hidden variant={lit ? 'captionStrong' : 'caption'} tone={error ? 'error' : restingTone}>
             {label}
           </Text>
           <TextInput

@@ -38,7 +38,7 @@ export const en = {
   deleteMessage: 'Its batches stay, and are free for another invoice.',
   finalize: 'Finalize',
   finalizeTitle: 'Finalize this invoice?',
-  finalizeMessage: '{{total}} for {{client}}. The invoice gets its number and can no longer be changed.',
+  finalizeMessage: '{{client}}: {{total}}. The invoice gets its number and can no longer be changed.',
   finalized: 'Finalized',
   due: 'due {{date}}',
   share: 'Share PDF',
@@ -101,8 +101,7 @@ export const nl: typeof en = {
   deleteMessage: 'De partijen blijven bestaan en komen vrij voor een andere factuur.',
   finalize: 'Definitief maken',
   finalizeTitle: 'Factuur definitief maken?',
-  finalizeMessage:
-    '{{total}} voor {{client}}. De factuur krijgt een nummer en kan daarna niet meer veranderen.',
+  finalizeMessage: '{{client}}: {{total}}. De factuur krijgt een nummer en kan daarna niet meer veranderen.',
   finalized: 'Definitief gemaakt',
   due: 'vervalt {{date}}',
   share: 'Pdf delen',

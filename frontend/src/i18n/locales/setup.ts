@@ -1,5 +1,6 @@
 export const en = {
   goTo: 'Go to Setup',
+  needs: { clients: 'First add a client.', species: 'First add a species.', sizes: 'First add a size.' },
   archived: 'Archived',
   archive: 'Archive',
   archiveDetail: 'It leaves the pickers and stays in your history.',
@@ -59,8 +60,9 @@ export const en = {
     noSizes: 'No sizes yet',
     common: 'Choose from common species',
     commonTitle: 'Common species',
-    commonNote: 'Each comes with its auction sizes, shown here with their least weight in kg.',
-    added: 'Already added',
+    commonNote:
+      'Each comes with its auction sizes, which you can change afterwards. Species that you already have are left out.',
+    classes: 'Size 1 (≥ {{largest}} kg) to {{last}} (≥ {{smallest}} kg)',
     unsorted: 'Ungraded',
     tickSome: 'Tick the species that you fillet',
     addChosen_one: 'Add {{count}} species',
@@ -136,6 +138,11 @@ export const en = {
 
 export const nl: typeof en = {
   goTo: 'Naar Beheer',
+  needs: {
+    clients: 'Voeg eerst een klant toe.',
+    species: 'Voeg eerst een vissoort toe.',
+    sizes: 'Voeg eerst een maat toe.',
+  },
   archived: 'Gearchiveerd',
   archive: 'Archiveren',
   archiveDetail: 'Verdwijnt uit de keuzelijsten en blijft in je historie.',
@@ -195,8 +202,9 @@ export const nl: typeof en = {
     noSizes: 'Nog geen maten',
     common: 'Kies uit bekende vissoorten',
     commonTitle: 'Bekende vissoorten',
-    commonNote: 'Elke soort krijgt haar afslagmaten, hier met het minimumgewicht in kg.',
-    added: 'Al toegevoegd',
+    commonNote:
+      'Elke soort krijgt de maten van de afslag; die kun je daarna aanpassen. Soorten die je al hebt staan er niet bij.',
+    classes: 'Maat 1 (≥ {{largest}} kg) t/m {{last}} (≥ {{smallest}} kg)',
     unsorted: 'Ongesorteerd',
     tickSome: 'Vink aan wat je fileert',
     addChosen_one: '{{count}} vissoort toevoegen',

@@ -1,5 +1,4 @@
 export const en = {
-  night: 'Hello',
   morning: 'Good morning',
   afternoon: 'Good afternoon',
   evening: 'Good evening',
@@ -16,7 +15,6 @@ export const en = {
 };
 
 export const nl: typeof en = {
-  night: 'Goedenacht',
   morning: 'Goedemorgen',
   afternoon: 'Goedemiddag',
   evening: 'Goedenavond',

@@ -53,6 +53,13 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
   const ticked = candidates.filter(({ id }) => tickedIds.includes(id));
   const count = ticked.length;
 
+  const moves = MOVES.filter((option) => option === move || candidatesFor(option).length > 0);
+
+  function switchTo(chosen: CrewMove): void {
+    setFlipped([]);
+    navigation.setParams({ move: chosen });
+  }
+
   async function confirm(): Promise<void> {
     await moveCrew(move, ticked);
     setFlipped([]);
@@ -101,17 +108,14 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
       <CardList
         header={
           <>
-            <Chips
-              label={t('hours.theCrew')}
-              options={MOVES.filter((option) => option === move || candidatesFor(option).length > 0).map(
-                (value) => ({ value, label: t(`hours.moves.${value}.name`) }),
-              )}
-              value={move}
-              onChange={(chosen) => {
-                setFlipped([]);
-                navigation.setParams({ move: chosen });
-              }}
-            />
+            {moves.length > 1 && (
+              <Chips
+                label={t('hours.theCrew')}
+                options={moves.map((value) => ({ value, label: t(`hours.moves.${value}.name`) }))}
+                value={move}
+                onChange={switchTo}
+              />
+            )}
             {crew.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
           </>
         }

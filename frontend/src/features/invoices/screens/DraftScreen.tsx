@@ -14,6 +14,7 @@ import {
   Row,
   Screen,
   Segmented,
+  Text,
   useFeedback,
 } from '../../../components/index.ts';
 import { useAction } from '../../../hooks/useAction.ts';
@@ -57,7 +58,7 @@ function DraftEditor({
 }: ScreenProps<'Draft'> & { stored?: Invoice }): ReactElement {
   const { t, format } = useWords();
   const { confirm, tell } = useFeedback();
-  const [{ clients, nameOf, productName }, today, action] = [useSetup(), useToday(), useAction()];
+  const [{ clients, nameOf, productName }, today] = [useSetup(), useToday()];
   const given = stored
     ? pick(stored, ['clientId', 'periodFrom', 'periodTo', 'correctsInvoiceId'])
     : route.params.subject;
@@ -67,6 +68,8 @@ function DraftEditor({
   const [view, setView] = useState<'lines' | 'batches'>(
     subject.correctsInvoiceId && !stored ? 'batches' : 'lines',
   );
+  const lacksRate = chosen.some(({ pricePerKg }) => pricePerKg === 0);
+  const action = useAction(JSON.stringify([subject, lacksRate]));
   const release = useLeaveGuard(draft.changed);
   const allChosen = chosen.length === batches.length;
 
@@ -77,7 +80,7 @@ function DraftEditor({
   }
 
   async function finalize(total: number): Promise<void> {
-    if (chosen.some(({ pricePerKg }) => pricePerKg === 0)) throw new Refusal('invoice_no_rate');
+    if (lacksRate) throw new Refusal('invoice_no_rate');
     const message = t('invoices.finalizeMessage', {
       total: format.euro(total),
       client: nameOf('clients', subject.clientId ?? ''),
@@ -143,7 +146,11 @@ function DraftEditor({
               <Segmented label={t('invoices.invoice')} options={views} value={view} onChange={setView} />
             )}
             {batches.length > 0 && amounts && view === 'lines' && (
-              <LinesCard amounts={amounts} reverseCharge={reverseCharge} />
+              <LinesCard amounts={amounts} reverseCharge={reverseCharge}>
+                <Text variant="strong" tone="primary" tabular>
+                  {format.euro(amounts.total)}
+                </Text>
+              </LinesCard>
             )}
           </>
         }

@@ -2,7 +2,6 @@ import type { Invoice } from '@graat/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
-  Badge,
   Button,
   ButtonRow,
   Card,
@@ -94,14 +93,14 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
       <Screen title={invoice.number ?? t('invoices.draft')} footer={<DeliveryButtons invoice={invoice} />}>
         <Page onRefresh={read.refetch}>
           <Card rows>
-            <CardTitle
+            <Row
+              first
               title={invoice.clientName}
               detail={dotted(periodName(words, { from: periodFrom, to: periodTo }), term)}
-            >
-              <View className="py-2">
-                <Badge {...statusBadge(words, invoice.status)} />
-              </View>
-            </CardTitle>
+              badges={[statusBadge(words, invoice.status)]}
+              value={format.euro(invoice.total)}
+              valueTone="primary"
+            />
           </Card>
           {!!exportError && (
             <Notice

@@ -18,6 +18,7 @@ import { useToday } from '../../../hooks/useClock.ts';
 import { useRemote, useRemotePages } from '../../../hooks/useRemote.ts';
 import { dotted, useWords } from '../../../i18n/useWords.ts';
 import { useNavigate } from '../../../navigation/routes.ts';
+import { SetupButton } from '../../setup/components/NoLocations.tsx';
 import { filterOptions, useSetup } from '../../setup/hooks/useSetup.ts';
 import { SyncBanner } from '../../sync/components/SyncBanner.tsx';
 import { useSyncStatus } from '../../sync/hooks/useQueue.ts';
@@ -126,7 +127,9 @@ export function InvoicesScreen(): ReactElement {
               icon="receipt-outline"
               title={t(filtered ? 'invoices.noneFound' : 'invoices.none')}
               message={t(filtered ? 'invoices.noneFoundDetail' : 'invoices.noneDetail')}
-            />
+            >
+              {clients.length === 0 && <SetupButton />}
+            </EmptyState>
           ) : (
             <Awaiting read={read} offlineMessage={t('invoices.offline')} />
           )

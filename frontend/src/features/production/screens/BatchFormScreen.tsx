@@ -3,7 +3,6 @@ import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
-  ButtonRow,
   DeleteButton,
   FailureNotice,
   IconButton,
@@ -60,6 +59,7 @@ export function BatchFormScreen({ route: { params } }: ScreenProps<'BatchForm'>)
     netField.current?.focus();
   }
 
+  const save = <Button icon="checkmark" label={t('common.save')} onPress={() => form.save('close')} />;
   const footer =
     active === 'note' ? (
       <Button kind="secondary" label={t('common.done')} onPress={backToNet} />
@@ -68,16 +68,7 @@ export function BatchFormScreen({ route: { params } }: ScreenProps<'BatchForm'>)
         <FailureNotice failure={action.failure} />
         <LivePrice form={form} />
         <Keypad short={short} onType={type} />
-        <ButtonRow>
-          {isNew && (
-            <Button
-              kind="secondary"
-              label={t('production.saveAndNext')}
-              onPress={async () => (await form.save('next')) && backToNet()}
-            />
-          )}
-          <Button icon="checkmark" label={t('common.save')} onPress={() => form.save('close')} />
-        </ButtonRow>
+        {isNew ? <Pair><Button kind="secondary" label={t('production.saveAndNext')} onPress={async () => (await form.save('next')) && backToNet()} />{save}</Pair> : save}
       </>
     );
   const hasNote = note !== '' || active === 'note';
@@ -107,7 +98,7 @@ export function BatchFormScreen({ route: { params } }: ScreenProps<'BatchForm'>)
         onContentSizeChange={showWeights}
         onLayout={showWeights}
         keyboardShouldPersistTaps="always"
-        contentContainerClassName={short ? 'gap-1 px-4 py-1.5' : 'gap-2 px-4 pt-3'}
+        contentContainerClassName={short ? 'gap-1.5 px-4 py-1.5' : 'gap-2 px-4 pt-3'}
       >
         <BatchChoices {...choices} recent={form.recent} errors={errors} change={change} />
         <Pair>

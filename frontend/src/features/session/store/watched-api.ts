@@ -1,5 +1,4 @@
-import { ENDPOINTS, Refused, Unreachable, type Api } from '@graat/domain';
-import { mapValues } from 'es-toolkit';
+import { ENDPOINTS, Refused, Unreachable, apiFrom, callApi, type Api } from '@graat/domain';
 
 interface Watchers {
   onReachable(reachable: boolean): void;
@@ -8,15 +7,16 @@ interface Watchers {
 
 /** The same API, reporting whether the server answers and when it no longer takes the token. */
 export function watchedApi(api: Api, { onReachable, onExpired }: Watchers): Api {
-  return mapValues(ENDPOINTS, ({ access }, name) => async (request: unknown) => {
+  return apiFrom(async (name, request) => {
     try {
-      const reply = await (api[name] as (request: unknown) => Promise<unknown>)(request);
+      const reply = await callApi(api, name, request);
       onReachable(true);
       return reply;
     } catch (error) {
       onReachable(!(error instanceof Unreachable));
-      if (error instanceof Refused && error.status === 401 && access !== 'anyone') onExpired();
+      if (error instanceof Refused && error.status === 401 && ENDPOINTS[name].access !== 'anyone')
+        onExpired();
       throw error;
     }
-  }) as Api;
+  });
 }

@@ -20,6 +20,8 @@ export function useSetupSections(tab: SetupTab, clientId: string): Section<Setup
     onPress: () => navigate(FORMS[tab] as 'ClientForm', { id }),
   });
 
+  const sizeTitle = (label: string): string => (/^\d+$/.test(label) ? `${t('common.size')} ${label}` : label);
+
   function listed<Item extends { id: string; name: string; archived?: boolean; active?: boolean }>(
     items: Item[],
     rowOf: (item: Item) => Omit<RowProps, 'title'>,
@@ -61,7 +63,7 @@ export function useSetupSections(tab: SetupTab, clientId: string): Section<Setup
     const coming = all.find(({ validFrom }) => validFrom > today);
     return {
       id: sizeId,
-      title: label,
+      title: sizeTitle(label),
       detail: current && t('setup.rates.since', { date: format.date(current.validFrom) }),
       value: current && format.price(current.pricePerKgNet),
       badges: [
@@ -87,10 +89,8 @@ export function useSetupSections(tab: SetupTab, clientId: string): Section<Setup
     case 'locations':
       return listed(locations, (location) => ({
         icon: 'location-outline',
-        detail: dotted(
-          nameOf('clients', location.clientId),
-          location.leaderIds?.map((id) => nameOf('members', id)).join(', '),
-        ),
+        detail: nameOf('clients', location.clientId),
+        badges: location.leaderIds?.map((id) => ({ label: nameOf('members', id), tone: 'muted-strong' })),
       }));
     case 'species':
       return listed(species, ({ id }) => {
@@ -112,7 +112,7 @@ export function useSetupSections(tab: SetupTab, clientId: string): Section<Setup
           </CardTitle>
         ),
         items: sizesOf(id).map((size) => ({
-          title: size.label,
+          title: sizeTitle(size.label),
           badges: [size.archived && { label: t('setup.archived'), tone: 'muted-strong' }],
           ...opening(size.id),
         })),

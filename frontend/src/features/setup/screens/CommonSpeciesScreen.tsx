@@ -15,6 +15,19 @@ export function CommonSpeciesScreen({ navigation }: ScreenProps<'CommonSpecies'>
   const { run, running, failure } = useAction();
   const [chosen, setChosen] = useState<CommonSpecies[]>([]);
 
+  const offered = COMMON_SPECIES.filter((common) =>
+    LANGUAGES.every((any) => !known.includes(common[any].toLowerCase())),
+  );
+
+  function sizesOf({ sizesFromKg: bounds }: CommonSpecies): string {
+    if (bounds.length === 0) return t('setup.species.unsorted');
+    return t('setup.species.classes', {
+      last: bounds.length,
+      largest: format.field(bounds[0]),
+      smallest: format.field(bounds.at(-1)),
+    });
+  }
+
   async function add(): Promise<void> {
     const species = chosen.map((common) => {
       const labels = common.sizesFromKg.map((_, index) => String(index + 1));
@@ -40,22 +53,16 @@ export function CommonSpeciesScreen({ navigation }: ScreenProps<'CommonSpecies'>
     <Screen title={t('setup.species.commonTitle')} footer={footer}>
       <Page>
         <Card rows>
-          {COMMON_SPECIES.map((common, index) => {
-            const added = LANGUAGES.some((any) => known.includes(common[any].toLowerCase()));
-            const classes = common.sizesFromKg
-              .map((kg, size) => `${size + 1}:\u00a0${format.editable(kg)}`)
-              .join(' · ');
-            return (
-              <Row
-                key={common.en}
-                first={index === 0}
-                title={common[language]}
-                detail={added ? t('setup.species.added') : classes || t('setup.species.unsorted')}
-                checked={added || chosen.includes(common)}
-                onPress={added ? undefined : () => setChosen(xor(chosen, [common]))}
-              />
-            );
-          })}
+          {offered.map((common, index) => (
+            <Row
+              key={common.en}
+              first={index === 0}
+              title={common[language]}
+              detail={sizesOf(common)}
+              checked={chosen.includes(common)}
+              onPress={() => setChosen(xor(chosen, [common]))}
+            />
+          ))}
           <Footnote>{t('setup.species.commonNote')}</Footnote>
         </Card>
       </Page>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   CardList,
@@ -20,7 +21,7 @@ import { optionsOf, preselect, useSetup } from '../hooks/useSetup.ts';
 import { useSetupSections } from '../hooks/useSetupSections.tsx';
 
 /** Each tab's icon, and the lists that must have something before it can. */
-const TABS: Record<SetupTab, { icon: IconName; needs: Step[] }> = {
+const TABS: Record<SetupTab, { icon: IconName; needs: Exclude<Step, 'locations' | 'rates'>[] }> = {
   clients: { icon: 'business-outline', needs: [] },
   locations: { icon: 'location-outline', needs: ['clients'] },
   species: { icon: 'fish-outline', needs: [] },
@@ -43,6 +44,8 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
 
   // The owner is always on the list of employees.
   const isEmpty = setup[tab].length === (tab === 'members' ? 1 : 0);
+  const showsProgress = (stepsLeft.length > 0 || awaitsFirstBatch) && tab !== 'members';
+  const showsClient = tab === 'rates' && !isEmpty;
   const missing = TABS[tab].needs.find((step) => stepsLeft.includes(step));
   const adding = missing ?? tab;
   const add = (
@@ -56,7 +59,11 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
     <Button kind="secondary" label={t('setup.species.common')} onPress={() => navigate('CommonSpecies')} />
   );
   const prompt = (
-    <EmptyState icon={TABS[tab].icon} title={t(`setup.${tab}.first`)} message={t(`setup.${tab}.why`)}>
+    <EmptyState
+      icon={TABS[tab].icon}
+      title={t(`setup.${tab}.first`)}
+      message={[t(`setup.${tab}.why`), missing && t(`setup.needs.${missing}`)].join(' ')}
+    >
       {add}
       {pickCommon}
     </EmptyState>
@@ -64,28 +71,33 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
 
   return (
     <Screen title={t('common.tabs.Setup')} banner={<SyncBanner />} footer={!isEmpty && add}>
+      <View className="px-4 pb-1 pt-3">
+        <Chips
+          label={t('common.tabs.Setup')}
+          options={[...STEPS, 'members' as const].map((value) => ({
+            value,
+            label: t(`setup.${value}.tab`),
+          }))}
+          value={tab}
+          onChange={(chosen) => navigation.setParams({ tab: chosen })}
+        />
+      </View>
       <CardList
+        key={tab}
         header={
-          <>
-            <Chips
-              label={t('common.tabs.Setup')}
-              options={[...STEPS, 'members' as const].map((value) => ({
-                value,
-                label: t(`setup.${value}.tab`),
-              }))}
-              value={tab}
-              onChange={(chosen) => navigation.setParams({ tab: chosen })}
-            />
-            {(stepsLeft.length > 0 || awaitsFirstBatch) && tab !== 'members' && <ProgressCard />}
-            {tab === 'rates' && !isEmpty && (
-              <PickerField
-                label={t('common.client')}
-                options={clients}
-                value={clientId}
-                onChange={setClientId}
-              />
-            )}
-          </>
+          (showsProgress || showsClient) && (
+            <>
+              {showsProgress && <ProgressCard />}
+              {showsClient && (
+                <PickerField
+                  label={t('common.client')}
+                  options={clients}
+                  value={clientId}
+                  onChange={setClientId}
+                />
+              )}
+            </>
+          )
         }
         sections={useSetupSections(tab, clientId)}
         renderRow={(row, first) => <Row {...row} first={first} />}

@@ -1,9 +1,9 @@
-import { Refused, type Api } from '@graat/domain';
+import { Refused, callApi, type Api } from '@graat/domain';
 import type { Core } from '../../../store/runtime.ts';
 import { learnClockOffset } from './clock-offset.ts';
 import { clockTimeOf, mendTimes } from './mend-times.ts';
 import type { Queue } from './queue.ts';
-import type { Queued, Write } from './writes.ts';
+import type { Queued } from './writes.ts';
 
 /** Whether sending the same write again later would get the same answer. */
 function isFinal(error: unknown): error is Refused {
@@ -18,7 +18,7 @@ async function send(
   mended: Set<string>,
 ): Promise<void> {
   const askedAt = core.services.clock();
-  const refusal = await (api[write.kind] as (request: Write) => Promise<unknown>)(write).then(
+  const refusal = await callApi(api, write.kind, write).then(
     () => undefined,
     (error: unknown) => (isFinal(error) ? error : Promise.reject(error)),
   );

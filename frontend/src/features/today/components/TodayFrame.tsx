@@ -7,7 +7,7 @@ import { useNavigate } from '../../../navigation/routes.ts';
 import { SyncBanner } from '../../sync/components/SyncBanner.tsx';
 
 /** One for each six hours of the day. */
-const GREETINGS = ['night', 'morning', 'afternoon', 'evening'] as const;
+const GREETINGS = ['morning', 'morning', 'afternoon', 'evening'] as const;
 
 export function TodayFrame({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactElement {
   const { t, format } = useWords();
