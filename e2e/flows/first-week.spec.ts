@@ -60,7 +60,9 @@ async function setUp({ t, fill, tap, tab, open, pick, pickDate, tick }) {
     ['€ 1.30', '2026-04-01'],
   ]) {
     await add('rates', { [t('setup.rates.price')]: price }, () =>
-      pick(t('common.size'), 'Large').then(() => pickDate(t('setup.rates.validFrom'), date, date > '2026-03-31')),
+      pick(t('common.size'), 'Large').then(() =>
+        pickDate(t('setup.rates.validFrom'), date, date > '2026-03-31'),
+      ),
     );
   }
   await tab(t('setup.members.tab'));

@@ -47,7 +47,10 @@ export function phoneOn(page, language) {
     async pickDate(label, date, inNextMonth) {
       const [year, month, day] = date.split('-').map(Number);
       await phone.open(`${label}:`);
-      await page.getByTestId(/paper-dates-day/).first().waitFor();
+      await page
+        .getByTestId(/paper-dates-day/)
+        .first()
+        .waitFor();
       if (inNextMonth) await page.getByTestId('react-native-paper-dates-next-month').click();
       await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
     },

@@ -1,11 +1,4 @@
-import {
-  ENDPOINTS,
-  Refused,
-  Unreachable,
-  apiFrom,
-  refusalBody,
-  type Endpoint,
-} from '@graat/domain';
+import { ENDPOINTS, Refused, Unreachable, apiFrom, refusalBody, type Endpoint } from '@graat/domain';
 import axios, { type AxiosResponse } from 'axios';
 import type { Services } from './services.ts';
 

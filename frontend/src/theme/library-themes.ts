@@ -26,7 +26,9 @@ export const navigationTheme: Theme = {
 /** For the date pickers. */
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { ...face(fonts.semibold), fontSize: textSizes.body[0], lineHeight: textSizes.body[1] } }),
+  fonts: configureFonts({
+    config: { ...face(fonts.semibold), fontSize: textSizes.body[0], lineHeight: textSizes.body[1] },
+  }),
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,

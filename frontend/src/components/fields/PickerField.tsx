@@ -40,7 +40,8 @@ export function PickerField({
     // The native pickers do not read aria-label.
     accessibilityLabel: label,
     selectedValue: value,
-    onValueChange: (picked: string) => onChange(picked),
+    // Android also reports picking what was already chosen.
+    onValueChange: (picked: string) => picked !== value && onChange(picked),
     children: (chosen ? options : [{ value, label: t('common.choose') }, ...options]).map((option) => (
       <Picker.Item key={option.value} {...option} />
     )),

@@ -68,7 +68,18 @@ export function BatchFormScreen({ route: { params } }: ScreenProps<'BatchForm'>)
         <FailureNotice failure={action.failure} />
         <LivePrice form={form} />
         <Keypad short={short} onType={type} />
-        {isNew ? <Pair><Button kind="secondary" label={t('production.saveAndNext')} onPress={async () => (await form.save('next')) && backToNet()} />{save}</Pair> : save}
+        {isNew ? (
+          <Pair>
+            <Button
+              kind="secondary"
+              label={t('production.saveAndNext')}
+              onPress={async () => (await form.save('next')) && backToNet()}
+            />
+            {save}
+          </Pair>
+        ) : (
+          save
+        )}
       </>
     );
   const hasNote = note !== '' || active === 'note';
