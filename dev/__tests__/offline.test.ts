@@ -189,3 +189,12 @@ test.each(['{"format":1,"value":{"items":[{', '{"format":2,"value":{}}'])(
     expect([(await startApp(parts)).state().queue.setAside, (await onServer()).length]).toEqual([true, 1]);
   },
 );
+
+test('the deletion of a batch that was refused is accounted for too', async () => {
+  const refused = put({ locationId: company.otherHall.id });
+  await save(refused, { kind: 'deleteBatch', id: refused.id, was: refused.body });
+  expect(app.state().queue.failed.map(({ reason }) => reason.code)).toEqual([
+    'not_your_location',
+    'not_found',
+  ]);
+});

@@ -23,8 +23,7 @@ async function send(
     (error: unknown) => (isFinal(error) ? error : Promise.reject(error)),
   );
 
-  // What does not exist needs no deleting, as when its own creation was refused.
-  if (!refusal || (refusal.status === 404 && write.kind === 'deleteBatch' && neverArrived(queue, write.id))) {
+  if (!refusal) {
     return queue.change(({ items }) => ({
       items: items.map((item) => (item.key === key ? { ...item, sent: true } : item)),
     }));
@@ -40,12 +39,6 @@ async function send(
     items: items.filter((item) => item.key !== key),
     failed: [...failed, { key, write, reason: { code, message, params } }],
   }));
-}
-
-function neverArrived(queue: Queue, batchId: string): boolean {
-  return queue
-    .current()
-    .failed.some(({ write }) => write.kind === 'putBatch' && write.id === batchId && !write.madeOn);
 }
 
 /** Sends the queue in order. Rejects at the first write that has to wait for another try. */
