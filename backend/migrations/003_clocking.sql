@@ -24,6 +24,7 @@ create index on clock_entries (company_id, date);
 create index on clock_entries (company_id, rev, id);
 -- The few entries that are flagged, or may become so.
 create index on clock_entries (company_id) where "end" is null or auto_closed or "end" - start > interval '16 hours';
+create statistics entry_lengths on ("end" - start) from clock_entries;
 
 create trigger deleted after delete on clock_entries for each row execute function note_departure();
 create trigger moved after update of date, location_id on clock_entries for each row

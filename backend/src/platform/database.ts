@@ -27,8 +27,9 @@ pg.types.setTypeParser(builtins.INT8, Number);
 // As psql does. pg itself only looks at $USER, which services and containers often lack.
 pg.defaults.user ??= userInfo().username;
 
-/** Compiling a report costs more than it saves, and its sort should stay in memory. */
-const SESSION_SETTINGS = '-c jit=off -c work_mem=64MB -c idle_in_transaction_session_timeout=30s';
+/** Compiling a report, or starting workers for it, costs more than it saves. Its sort should stay in memory. */
+const SESSION_SETTINGS =
+  '-c jit=off -c max_parallel_workers_per_gather=0 -c work_mem=64MB -c idle_in_transaction_session_timeout=30s';
 
 const nameOf = memoize((text: string) => hash('sha1', text));
 

@@ -37,5 +37,7 @@ export function hasAtMostDecimals(value: number, decimals: number): boolean {
 
 /** Rounds a figure that was worked out in doubles, without letting their error tip a half. */
 export function roundedShare(value: number, decimals = 2): number {
-  return rounded(new Big(value.toPrecision(13)), decimals);
+  const scale = 10 ** decimals;
+  const steps = Math.round(Number((Math.abs(value) * scale).toPrecision(13)));
+  return (Math.sign(value) * steps) / scale + 0;
 }

@@ -1,35 +1,29 @@
-import { instantOf, type DashboardQuery } from '@graat/domain';
+import { instantOf, type Dashboard, type DashboardQuery } from '@graat/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { allOf } from '../../platform/columns.ts';
 import type { Reading } from '../../platform/context.ts';
 import { LONGEST_SHIFT, flaggedAt } from '../clocking/queries.ts';
 import { atOwnLocations, workFilter } from '../records/view.ts';
 
-/** The sums for one date, location, size or member: whichever of the four is not null. */
+type Figures<Name extends string> = Record<Name, number>;
+
+/** A period's sums, not yet rounded. */
 export interface Sums {
-  date: string | null;
-  week: string | null;
-  locationId: string | null;
-  clientId: string | null;
-  sizeId: string | null;
-  speciesId: string | null;
-  memberId: string | null;
-  revenue: number;
-  netKg: number;
-  hours: number;
-  cost: number;
-  /** For a size its share of the labour cost; for a member their share of the kilograms. */
-  share: number;
-  yieldPct: number | null;
-  /** For a size its batches without a rate; for a member their flagged entries. */
-  flagged: number;
-  /** Kilograms of a location-day without hours, or hours of one without kilograms. */
-  unmatched: number;
-  unmatchedCost: number;
-  /** The latest such date, followed by its location's id. */
-  lastUnmatched: string | null;
-  hasFreeHours: boolean;
+  dates: { date: string; week: string; revenue: number }[];
+  locations: ({ locationId: string; clientId: string } & Figures<
+    'revenue' | 'netKg' | 'hours' | 'cost' | 'idleCost'
+  >)[];
+  products: ({ speciesId: string; sizeId: string; yieldPct: number | null } & Figures<
+    'revenue' | 'netKg' | 'cost' | 'noRateBatches'
+  >)[];
+  members: ({ memberId: string } & Figures<'netKg' | 'hours'>)[];
+  memberIdsWithoutCost: string[];
+  flaggedEntries: number;
+  hoursWithoutProduction: Gap;
+  kgWithoutHours: Gap;
 }
+
+export type Gap = Dashboard['gaps']['kgWithoutHours'];
 
 /** The owner's standard cost, or else the mean of the active members' costs, to the nearest €5. */
 export async function readStandardCost({ db, caller }: Reading, today: string): Promise<number> {
@@ -57,45 +51,72 @@ function costedEntries(scope: Sql, now: number, standardCost: number | null): Sq
     : sql`select entry.*, ${standardCost}::float8 as hourly_cost from (${entries}) entry`;
 }
 
+const list = (rows: Sql): Sql => sql`(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
+
+/** For each id, the sum of its parts, and what those get at each location-day's amount per unit. */
+function sharedOut(ids: Sql, parts: Sql, perUnit: Sql): Sql {
+  return sql`
+    select id, sum(part) as own, coalesce(sum(part * per_unit), 0) as share
+    from (select unnest(${ids}) as id, unnest(${parts}) as part, ${perUnit} as per_unit from days) parts group by id`;
+}
+
+/** How much there is of one thing on the location-days that lack the other, and the latest of those days. */
+function gap(amount: Sql, lacking: Sql): Sql {
+  return sql`(
+    select json_build_object('amount', sum(${amount}) over (), 'date', date, 'locationId', location_id)
+    from days where ${amount} > 0 and ${lacking} is null order by date desc, location_id limit 1
+  )`;
+}
+
 /**
- * One pass over a period's batches and hours: a window shares out each location-day, and grouping
- * sets sum every table at once. Revenue is summed exactly; shares, which are fractions, as doubles.
+ * Sums each location-day, and shares its cost out over its batches and its kilograms over its hours.
+ * Revenue is summed exactly; shares, which are fractions, as doubles. The joins are full ones because
+ * PostgreSQL never runs those as nested loops, however stale its statistics are.
  */
 export function readSums(
   { db, caller, now }: Reading,
   query: DashboardQuery,
   standardCost: number | null,
-): Promise<Sums[]> {
+): Promise<Sums> {
   const scope = allOf(sql`company_id = ${caller.companyId}`, atOwnLocations(caller), workFilter(query));
-  return db.all(sql`
-    with work as (
-      select date, location_id, size_id, null::uuid as member_id, revenue, net_kg::float8 as kg,
-             gross_kg::float8 as gross_kg, null::float8 as hours, null::float8 as cost, rate_applied = 0 as flagged
-      from batches where ${scope}
-      union all
-      select date, location_id, null, member_id, null, null, null, hours, hours * hourly_cost, flagged
-      from (${costedEntries(scope, now, standardCost)}) entry
-    ), shared as (
-      select *, coalesce(kg * sum(cost) over day / sum(kg) over day,
-                         hours * sum(kg) over day / nullif(sum(hours) over day, 0)) as share
-      from work window day as (partition by date, location_id)
-    ), sums as (
-      select date, location_id as "locationId", size_id as "sizeId", member_id as "memberId",
-             coalesce(sum(revenue), 0) as revenue,
-             coalesce(sum(kg), 0) as "netKg",
-             coalesce(sum(hours), 0) as hours,
-             coalesce(sum(cost), 0) as cost,
-             coalesce(sum(share), 0) as share,
-             100 * sum(kg) filter (where gross_kg is not null) / sum(gross_kg) as "yieldPct",
-             count(*) filter (where flagged) as flagged,
-             coalesce(sum(coalesce(kg, hours)) filter (where share is null), 0) as unmatched,
-             coalesce(sum(cost) filter (where share is null), 0) as "unmatchedCost",
-             max(to_char(date, 'YYYY-MM-DD') || location_id) filter (where share is null) as "lastUnmatched",
-             count(*) filter (where cost = 0 and hours > 0) > 0 as "hasFreeHours"
-      from shared group by grouping sets ((date), (location_id), (size_id, member_id))
+  const dates = sql`
+    select date, to_char(date, 'IYYY-"W"IW') as week, sum(revenue) as revenue
+    from days where kg > 0 group by date order by date`;
+  const locations = sql`
+    select location_id as "locationId", (select client_id from locations where id = location_id) as "clientId",
+           coalesce(sum(revenue), 0) as revenue, coalesce(sum(kg), 0) as "netKg",
+           coalesce(sum(hours), 0) as hours, coalesce(sum(cost), 0) as cost,
+           coalesce(sum(cost) filter (where kg is null), 0) as "idleCost"
+    from days group by location_id`;
+  const products = sql`
+    select *, (select species_id from sizes where id = "sizeId") as "speciesId" from (
+      select size_id as "sizeId", sum(revenue) as revenue, sum(net_kg) as "netKg",
+             100 * sum(net_kg) filter (where gross_kg is not null) / sum(gross_kg) as "yieldPct",
+             count(*) filter (where rate_applied = 0) as "noRateBatches"
+      from batches where ${scope} group by 1
+    ) totals full join (
+      select id as "sizeId", share as cost from (${sharedOut(sql`size_ids`, sql`kg_parts`, sql`cost / kg`)}) shared
+    ) costs using ("sizeId")`;
+  const members = sql`
+    select id as "memberId", own as hours, share as "netKg"
+    from (${sharedOut(sql`member_ids`, sql`hour_parts`, sql`kg / hours`)}) shared`;
+  return db.one(sql`
+    with days as (
+      select * from (
+        select date, location_id, sum(net_kg)::float8 as kg, sum(revenue) as revenue,
+               array_agg(size_id) as size_ids, array_agg(net_kg::float8) as kg_parts
+        from batches where ${scope} group by 1, 2
+      ) production full join (
+        select date, location_id, nullif(sum(hours), 0) as hours, sum(hours * hourly_cost) as cost,
+               array_agg(member_id) as member_ids, array_agg(hours) as hour_parts,
+               array_agg(member_id) filter (where hourly_cost = 0 and hours > 0) as costless_ids,
+               count(*) filter (where flagged) as flagged
+        from (${costedEntries(scope, now, standardCost)}) entry group by 1, 2
+      ) labour using (date, location_id)
     )
-    select sums.*, to_char(date, 'IYYY-"W"IW') as week,
-           (select client_id from locations where id = "locationId") as "clientId",
-           (select species_id from sizes where id = "sizeId") as "speciesId"
-    from sums order by date`);
+    select ${list(dates)} as dates, ${list(locations)} as locations,
+           ${list(products)} as products, ${list(members)} as members,
+           array(select distinct unnest(costless_ids) from days) as "memberIdsWithoutCost",
+           (select coalesce(sum(flagged), 0) from days) as "flaggedEntries",
+           ${gap(sql`hours`, sql`kg`)} as "hoursWithoutProduction", ${gap(sql`kg`, sql`hours`)} as "kgWithoutHours"`);
 }

@@ -10,13 +10,7 @@ import {
 } from '@graat/domain';
 import { groupBy, sumBy } from 'es-toolkit';
 import type { Reading } from '../../platform/context.ts';
-import { readStandardCost, readSums, type Sums } from './queries.ts';
-
-type Keyed<Key extends keyof Sums> = Sums & Record<Key, string>;
-
-function having<Key extends keyof Sums>(rows: readonly Sums[], ...keys: Key[]): Keyed<Key>[] {
-  return rows.filter((row): row is Keyed<Key> => keys.every((key) => row[key] !== null));
-}
+import { readStandardCost, readSums, type Gap } from './queries.ts';
 
 function productivity(netKg: number, hours: number): Omit<Dashboard['locations'][number], 'locationId'> {
   return {
@@ -34,71 +28,61 @@ function earnings(
   return { revenue, laborCost, profit: difference(revenue, laborCost) };
 }
 
-const revenueOf = (rows: readonly Sums[]): number => sum(rows.map(({ revenue }) => revenue));
+type Earning = { revenue: number };
 
-function revenueBy<Key extends keyof Sums>(rows: readonly Keyed<Key>[], key: Key): [string, number][] {
+const revenueOf = (rows: readonly Earning[]): number => sum(rows.map(({ revenue }) => revenue));
+
+function revenueBy<Key extends string>(
+  rows: readonly (Earning & Record<NoInfer<Key>, string>)[],
+  key: Key,
+): [string, number][] {
   return Object.entries(groupBy(rows, (row): string => row[key])).map(([value, group]) => [
     value,
     revenueOf(group),
   ]);
 }
 
-function unmatched(rows: readonly Sums[]): Dashboard['gaps']['kgWithoutHours'] {
-  const last = having(rows, 'lastUnmatched')
-    .map((row) => row.lastUnmatched)
-    .sort()
-    .at(-1);
-  const amount = roundedShare(sumBy(rows, (row) => row.unmatched));
-  return last && amount > 0 ? { amount, date: last.slice(0, 10), locationId: last.slice(10) } : null;
+function roundedGap(gap: Gap): Gap {
+  const amount = roundedShare(gap?.amount ?? 0);
+  return gap && amount > 0 ? { ...gap, amount } : null;
 }
 
 export async function readDashboard(reading: Reading, query: DashboardQuery): Promise<Dashboard> {
   const { caller, now } = reading;
   const seesCosts = may(caller.role, 'seeHourlyCosts');
   const standardHourlyCost = seesCosts ? null : await readStandardCost(reading, dateIn(now, caller.timeZone));
-  const rows = await readSums(reading, query, standardHourlyCost);
-
-  const days = having(rows, 'date', 'week').filter(({ netKg }) => netKg > 0);
-  const locations = having(rows, 'locationId', 'clientId');
-  const products = having(rows, 'sizeId', 'speciesId');
-  const members = having(rows, 'memberId');
-  const total = (field: 'netKg' | 'hours' | 'cost' | 'unmatchedCost'): number =>
+  const { dates, locations, products, members, ...gaps } = await readSums(reading, query, standardHourlyCost);
+  const total = (field: 'netKg' | 'hours' | 'cost' | 'idleCost'): number =>
     sumBy(locations, (row) => row[field]);
+  const producing = locations.filter(({ netKg }) => netKg > 0);
 
   return {
     totals: {
       ...earnings(revenueOf(locations), total('cost')),
       ...productivity(total('netKg'), total('hours')),
     },
-    revenueByDay: days.map(({ date, revenue }) => ({ date, revenue })),
-    revenueByWeek: revenueBy(days, 'week').map(([week, revenue]) => ({ week, revenue })),
-    revenueByClient: revenueBy(
-      locations.filter(({ netKg }) => netKg > 0),
-      'clientId',
-    ).map(([clientId, revenue]) => ({ clientId, revenue })),
-    employees: members.map(({ memberId, share, hours }) => ({ memberId, ...productivity(share, hours) })),
-    products: products.map(({ speciesId, sizeId, netKg, yieldPct, flagged, revenue, share }) => ({
-      speciesId,
-      sizeId,
+    revenueByDay: dates.map(({ date, revenue }) => ({ date, revenue })),
+    revenueByWeek: revenueBy(dates, 'week').map(([week, revenue]) => ({ week, revenue })),
+    revenueByClient: revenueBy(producing, 'clientId').map(([clientId, revenue]) => ({ clientId, revenue })),
+    employees: members.map(({ memberId, netKg, hours }) => ({ memberId, ...productivity(netKg, hours) })),
+    products: products.map(({ netKg, yieldPct, revenue, cost, ...product }) => ({
+      ...product,
       netKg: roundedShare(netKg),
       yieldPct: yieldPct && roundedShare(yieldPct),
-      noRateBatches: flagged,
-      ...earnings(revenue, share),
+      ...earnings(revenue, cost),
     })),
     locations: locations.map(({ locationId, netKg, hours }) => ({
       locationId,
       ...productivity(netKg, hours),
     })),
-    unallocatedLaborCost: roundedShare(total('unmatchedCost')),
+    unallocatedLaborCost: roundedShare(total('idleCost')),
     standardHourlyCost,
     gaps: {
-      noRateBatches: sumBy(products, ({ flagged }) => flagged),
-      flaggedEntries: sumBy(members, ({ flagged }) => flagged),
-      hoursWithoutProduction: unmatched(members),
-      kgWithoutHours: unmatched(products),
-      memberIdsWithoutCost: members
-        .filter(({ hasFreeHours }) => seesCosts && hasFreeHours)
-        .map(({ memberId }) => memberId),
+      hoursWithoutProduction: roundedGap(gaps.hoursWithoutProduction),
+      kgWithoutHours: roundedGap(gaps.kgWithoutHours),
+      noRateBatches: sumBy(products, ({ noRateBatches }) => noRateBatches),
+      flaggedEntries: gaps.flaggedEntries,
+      memberIdsWithoutCost: seesCosts ? gaps.memberIdsWithoutCost : [],
     },
     generatedAt: instantOf(now),
   };
