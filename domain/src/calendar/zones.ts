@@ -15,8 +15,14 @@ export function isTimeZone(name: string): boolean {
   return /^[a-z]/i.test(name) && IANAZone.isValidZone(name);
 }
 
-const inZone = (moment: Instant | number, zone: string): DateTime =>
-  DateTime.fromJSDate(new Date(moment), { zone });
+let latest: DateTime | undefined;
+
+/** Looking up a zone's offset is slow, and a whole crew asks about one moment in a row. */
+function inZone(moment: Instant | number, zone: string): DateTime {
+  const time = new Date(moment).getTime();
+  if (latest?.toMillis() !== time || latest.zoneName !== zone) latest = DateTime.fromMillis(time, { zone });
+  return latest;
+}
 
 /** The date that the wall calendar in a zone shows at a moment. */
 export function dateIn(moment: Instant | number, zone: string): IsoDate {

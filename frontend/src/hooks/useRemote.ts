@@ -3,7 +3,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { takeWhile } from 'es-toolkit';
 import { useCallback, useEffect } from 'react';
-import { useSync } from '../features/sync/hooks/useSync.ts';
+import { useReachable, useSync } from '../features/sync/hooks/useSync.ts';
 import { storedBytes } from '../store/disk.ts';
 import type { Failure } from '../store/failure.ts';
 import { remote, type RemoteCall } from '../store/remote.ts';
@@ -25,7 +25,7 @@ function unlessRefused<Data>(data: Data, failure: Failure | undefined): Data | u
 
 /** Reads again when the screen comes into view, and when the connection returns. */
 function useFreshness(refetch: () => unknown, wanted: boolean): void {
-  const reachable = useAppSelector(({ session }) => session.reachable);
+  const reachable = useReachable();
   useFocusEffect(
     useCallback(() => {
       if (wanted && reachable) refetch();

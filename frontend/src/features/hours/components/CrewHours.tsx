@@ -54,9 +54,8 @@ export function CrewHours({
   const [setup, now, navigate] = [useSetup(), useNow(), useNavigate()];
   const filter = { from: date, to: date, locationId };
   const read = useShiftsIn(filter);
-  const shifts = sortBy(read.data ?? [], [
-    ({ memberId }) => setup.members.findIndex(({ id }) => id === memberId),
-  ]);
+  const ranks = new Map(setup.members.map(({ id }, rank) => [id, rank]));
+  const shifts = sortBy(read.data ?? [], [({ memberId }) => ranks.get(memberId)]);
   const running = shifts.filter((shift) => isRunning(shift, now)).length;
   const title =
     running > 0

@@ -1,5 +1,5 @@
 import { HOUR_MS, isRunning, type Member, type Shift } from '@graat/domain';
-import { omit } from 'es-toolkit';
+import { omit, partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useNow, useToday } from '../../../hooks/useClock.ts';
 import { useAppSelector } from '../../../hooks/useRuntime.ts';
@@ -15,6 +15,21 @@ export interface CrewMember extends Member {
   latest: Shift | undefined;
   /** Ticked at first when the crew is clocked in. */
   expected: boolean;
+}
+
+/** Whom each move applies to. */
+const STATES: Record<CrewMove, CrewMember['state'][]> = {
+  in: ['off', 'elsewhere'],
+  break: ['working'],
+  resume: ['onBreak'],
+  out: ['working', 'onBreak'],
+};
+export const MOVES = Object.keys(STATES) as CrewMove[];
+
+/** Those to whom a move applies: the ones who are ticked at first, and the others. */
+export function candidatesFor(move: CrewMove, crew: readonly CrewMember[]): [CrewMember[], CrewMember[]] {
+  const candidates = crew.filter(({ state }) => STATES[move].includes(state));
+  return partition(candidates, ({ expected }) => move !== 'in' || expected);
 }
 
 /** After this long, a break was the end of the day. */

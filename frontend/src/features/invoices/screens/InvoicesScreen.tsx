@@ -21,7 +21,7 @@ import { useNavigate } from '../../../navigation/routes.ts';
 import { SetupButton } from '../../setup/components/NoLocations.tsx';
 import { filterOptions, useSetup } from '../../setup/hooks/useSetup.ts';
 import { SyncBanner } from '../../sync/components/SyncBanner.tsx';
-import { useSyncStatus } from '../../sync/hooks/useQueue.ts';
+import { useReachable } from '../../sync/hooks/useSync.ts';
 import { statusBadge } from '../components/InvoiceParts.tsx';
 import { subjectFor } from '../subjects.ts';
 
@@ -77,7 +77,7 @@ function InvoiceRow({ invoice, first }: { invoice: InvoiceSummary; first: boolea
 
 export function InvoicesScreen(): ReactElement {
   const { t } = useWords();
-  const [{ clients }, { reachable }, navigate] = [useSetup(), useSyncStatus(), useNavigate()];
+  const [{ clients }, reachable, navigate] = [useSetup(), useReachable(), useNavigate()];
   const [query, setQuery] = useState<{ status?: InvoiceStatus; clientId?: string }>({});
   const unbilled = useRemote('listUnbilled', undefined);
   const log = useRemotePages('getInvoiceLog', { query });

@@ -20,3 +20,7 @@ export function useKeepInSync(): void {
 export function useRecentFrom(): IsoDate {
   return useAppSelector(({ records }) => records.recentFrom);
 }
+
+export function useReachable(): boolean {
+  return useAppSelector(({ session }) => session.reachable);
+}

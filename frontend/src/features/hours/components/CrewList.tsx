@@ -1,0 +1,76 @@
+import { difference, union, xor } from 'es-toolkit';
+import { memo, useState, type ReactElement } from 'react';
+import {
+  CardList,
+  CardTitle,
+  EmptyState,
+  LinkButton,
+  Row,
+  SearchField,
+  matchesSearch,
+} from '../../../components/index.ts';
+import { useWords } from '../../../i18n/useWords.ts';
+import type { CrewMove } from '../../../navigation/routes.ts';
+import { useSetup } from '../../setup/hooks/useSetup.ts';
+import { candidatesFor, type CrewMember } from '../hooks/useCrew.ts';
+
+const SEARCH_FROM = 20;
+
+interface Props {
+  crew: CrewMember[];
+  move: CrewMove;
+  tickedIds: string[];
+  onTick(ids: string[]): void;
+}
+
+/** Those to whom a move applies, to tick. */
+export const CrewList = memo(function CrewList({ crew, move, tickedIds, onTick }: Props): ReactElement {
+  const { t, format } = useWords();
+  const { nameOf } = useSetup();
+  const [search, setSearch] = useState('');
+  const [likely, others] = candidatesFor(move, crew);
+
+  function titleOver(members: CrewMember[], title: string): ReactElement {
+    const ids = members.map(({ id }) => id);
+    const all = difference(ids, tickedIds).length === 0;
+    return (
+      <CardTitle title={title}>
+        <LinkButton
+          label={t(all ? 'common.tickNone' : 'common.tickAll')}
+          onPress={() => onTick((all ? difference : union)(tickedIds, ids))}
+        />
+      </CardTitle>
+    );
+  }
+
+  function statusOf({ state, latest }: CrewMember): string | undefined {
+    if (!latest || state === 'off') return undefined;
+    return t(`hours.states.${state}`, {
+      time: format.time(latest.end ?? latest.start),
+      location: nameOf('locations', latest.locationId),
+    });
+  }
+
+  const groups = [
+    { key: 'likely', title: t(move === 'in' ? 'hours.lastCrew' : 'hours.theCrew'), members: likely },
+    { key: 'others', title: t(likely.length > 0 ? 'hours.others' : 'setup.members.tab'), members: others },
+  ];
+  return (
+    <CardList
+      header={crew.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
+      sections={groups.map(({ key, title, members }) => {
+        const items = members.filter(({ name }) => matchesSearch(name, search));
+        return { key, title: titleOver(items, title), items };
+      })}
+      renderRow={(member) => (
+        <Row
+          title={member.name}
+          detail={statusOf(member)}
+          checked={tickedIds.includes(member.id)}
+          onPress={() => onTick(xor(tickedIds, [member.id]))}
+        />
+      )}
+      empty={<EmptyState icon="people-outline" title={t('hours.nobody')} message={t('hours.nobodyDetail')} />}
+    />
+  );
+});
