@@ -136,3 +136,20 @@ test.describe('around midnight', () => {
     await phone.sees('Sunday 15 March · week 11', /^Hall 2 · since 23:3/);
   });
 });
+
+test('a worker needs only a name, and is then on the crew clock', async ({ company, newPhone }) => {
+  const phone = await newPhone(company.owner);
+  await phone.tab('Setup');
+  await phone.tab('Employees');
+  await phone.tap('Add employee');
+  await phone.fill({ Name: 'Radu' });
+  await phone.tap('Save');
+  await phone.tab('Hours');
+  await phone.tap('Clock crew in');
+  await phone.tick('Radu');
+  await phone.open('Clock in 1');
+  await expect.poll(() => entries(company)).toMatchObject([{ end: null }]);
+  expect((await company.owner.get('/members')).items).toContainEqual(
+    expect.objectContaining({ name: 'Radu', hourlyCost: 0, email: null }),
+  );
+});

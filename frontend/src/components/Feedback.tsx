@@ -27,11 +27,14 @@ interface Feedback {
   confirm(question: Question): Promise<boolean>;
   /** Says briefly that something worked. */
   tell(message: string): void;
+  /** Ends what was told, unless it came with this very change of screen. */
+  moveOn(): void;
 }
 
 const FeedbackContext = createContext<Feedback | null>(null);
 const ToastContext = createContext<string | undefined>(undefined);
 const TOAST_MS = 3000;
+const ARRIVAL_MS = 700;
 
 export function useFeedback(): Feedback {
   const feedback = useContext(FeedbackContext);
@@ -84,7 +87,7 @@ export function Toast(): ReactElement | null {
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<{ question: Question; answer(yes: boolean): void }>();
-  const [told, setTold] = useState<{ message: string }>();
+  const [told, setTold] = useState<{ message: string; at: number }>();
   useEffect(() => {
     if (!told) return undefined;
     AccessibilityInfo.announceForAccessibility(told.message);
@@ -99,7 +102,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
           setAsked(undefined),
         );
       },
-      tell: (message) => setTold({ message }),
+      tell: (message) => setTold({ message, at: Date.now() }),
+      moveOn() {
+        const now = Date.now();
+        setTold((last) => (last && now - last.at < ARRIVAL_MS ? last : undefined));
+      },
     }),
     [],
   );

@@ -13,6 +13,7 @@ export interface RowProps {
   value?: string;
   valueTone?: Tone;
   valueDetail?: string;
+  valueBadge?: BadgeProps;
   /** Stands under the row, over its full width. */
   children?: ReactNode;
   /** The first row of a card without a title has no line above it. */
@@ -49,6 +50,7 @@ export function Row({
   value,
   valueTone,
   valueDetail,
+  valueBadge,
   children,
   first,
   checked,
@@ -88,6 +90,7 @@ export function Row({
                 {valueDetail}
               </Text>
             )}
+            {valueBadge && <Badge {...valueBadge} />}
           </View>
         ) : (
           onPress && !isCheckbox && <Icon name="chevron-forward" size={18} tone="muted" />

@@ -2,6 +2,7 @@ import { may } from '@graat/domain';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useFeedback } from '../components/index.ts';
 import { CompanyDetailsScreen } from '../features/company/screens/CompanyDetailsScreen.tsx';
 import { CreateCompanyScreen } from '../features/company/screens/CreateCompanyScreen.tsx';
 import { CrewClockScreen } from '../features/hours/screens/CrewClockScreen.tsx';
@@ -108,6 +109,7 @@ function MemberStack(): ReactElement {
 
 export function Navigation(): ReactElement {
   const identity = useIdentity();
+  const { moveOn } = useFeedback();
   const member = identity?.member ?? null;
   return (
     <MeContext value={member}>
@@ -115,6 +117,7 @@ export function Navigation(): ReactElement {
         key={member?.id ?? identity?.account.email}
         theme={navigationTheme}
         documentTitle={TITLE}
+        onStateChange={moveOn}
       >
         {member ? <MemberStack /> : <VisitorStack signedIn={!!identity} />}
       </NavigationContainer>

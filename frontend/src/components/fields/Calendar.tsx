@@ -71,7 +71,7 @@ export function Calendar({ range, period, latest, onPick, onClose }: Props): Rea
       title={endDate ? format.period(periodOf(startDate, endDate)) : t('common.chooseLastDay')}
       onClose={onClose}
     >
-      <View className="-mx-4 h-[412px]">
+      <View className="-mx-4 h-[420px]">
         <PaperCalendar {...shared} mode="range" startDate={startDate} endDate={endDate} onChange={setDays} />
       </View>
       <Button label={t('common.done')} onPress={() => pick(periodOf(startDate, endDate))} />

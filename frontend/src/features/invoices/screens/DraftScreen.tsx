@@ -123,7 +123,7 @@ function DraftEditor({
     { value: 'batches', label: t('invoices.batchesChosen', { part: chosen.length, whole: batches.length }) },
   ] as const;
   const batchesTitle = (
-    <CardTitle title={format.euro(amounts?.total ?? 0)}>
+    <CardTitle title={format.euro(amounts?.total ?? 0)} detail={t('invoices.withVat')}>
       <LinkButton
         label={t(allChosen ? 'common.tickNone' : 'common.tickAll')}
         onPress={() => draft.chooseAll(!allChosen)}
@@ -147,8 +147,11 @@ function DraftEditor({
             )}
             {batches.length > 0 && amounts && view === 'lines' && (
               <LinesCard amounts={amounts} reverseCharge={reverseCharge}>
-                <Text variant="strong" tone="primary" tabular>
-                  {format.euro(amounts.total)}
+                <Text variant="label" tone="muted">
+                  <Text variant="strong" tone="primary" tabular>
+                    {format.euro(amounts.total)}
+                  </Text>{' '}
+                  {t('invoices.withVat')}
                 </Text>
               </LinesCard>
             )}

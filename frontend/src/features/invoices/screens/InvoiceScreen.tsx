@@ -97,7 +97,7 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
               first
               title={invoice.clientName}
               detail={dotted(periodName(words, { from: periodFrom, to: periodTo }), term)}
-              badges={[statusBadge(words, invoice.status)]}
+              valueBadge={statusBadge(words, invoice.status)}
               value={format.euro(invoice.total)}
               valueTone="primary"
             />

@@ -65,8 +65,8 @@ function InvoiceRow({ invoice, first }: { invoice: InvoiceSummary; first: boolea
       first={first}
       title={invoice.clientName}
       detail={dotted(invoice.number, periodName(words, { from, to }))}
+      valueBadge={statusBadge(words, status)}
       badges={[
-        statusBadge(words, status),
         !!invoice.correctsInvoiceId && { label: words.t('invoices.correction'), tone: 'muted-strong' },
       ]}
       value={words.format.euro(invoice.total)}

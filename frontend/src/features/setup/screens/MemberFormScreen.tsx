@@ -1,4 +1,4 @@
-import { ROLES, hourlyCostOn, memberInput, type Api } from '@graat/domain';
+import { ROLES, hourlyCostOn, hourlyCostField, memberInput, orElse, type Api } from '@graat/domain';
 import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -24,6 +24,8 @@ import type { ScreenProps } from '../../../navigation/routes.ts';
 import { distinctLocations, optionsOf, useSetup } from '../hooks/useSetup.ts';
 
 const schema = memberInput.extend({ locationIds: z.array(z.string()) });
+/** A new member needs only a name. Emptying a stored cost is more likely a slip. */
+const newSchema = schema.extend({ hourlyCost: orElse(hourlyCostField, 0) });
 
 export function MemberFormScreen({ route: { params } }: ScreenProps<'MemberForm'>): ReactElement {
   const { t, format } = useWords();
@@ -49,7 +51,7 @@ export function MemberFormScreen({ route: { params } }: ScreenProps<'MemberForm'
   }
 
   const form = useSchemaForm({
-    schema,
+    schema: stored ? schema : newSchema,
     defaults: {
       name: stored?.name ?? '',
       email: stored?.email ?? '',
