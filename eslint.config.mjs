@@ -24,6 +24,7 @@ export default defineConfig(
   tseslint.configs.strict,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

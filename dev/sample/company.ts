@@ -31,7 +31,8 @@ async function addIncidents(
     query: { locationId, from: addDays(date, -5), to: addDays(date, -2) },
   });
   const shifted = (moment: string, ms: number): string => instantOf(Date.parse(moment) + ms);
-  const [long, early] = [cycle(items, 0), cycle(items, items.length - 1)];
+  const long = cycle(items, 0);
+  const early = cycle(items, items.length - 1);
   for (const body of [
     { ...early, start: shifted(early.start, -15 * MINUTE_MS), editReason: REASONS[plan.language].early },
     { ...long, end: shifted(long.start, 16.5 * HOUR_MS), editReason: REASONS[plan.language].long },

@@ -66,11 +66,9 @@ async function addPricedSpecies(
 }
 
 export async function addSetup(owner: Api, plan: Plan, today: IsoDate): Promise<SampleSetup> {
-  const [clientIds, locationIds, workerIds] = [
-    newIds(plan.clients),
-    newIds(plan.locations),
-    newIds(plan.workers),
-  ];
+  const clientIds = newIds(plan.clients);
+  const locationIds = newIds(plan.locations);
+  const workerIds = newIds(plan.workers);
   const logins: Partial<Record<number, string>> = {
     0: TEST_LOGINS.leader,
     [plan.locations]: TEST_LOGINS.employee,

@@ -71,11 +71,9 @@ function punch({ runtime }: Phone, memberId: string, locationId: string): Write 
 /** Something that a phone's user might do, going by what their screen shows. */
 export function nextWrite(phone: Phone, dice: Dice, mark: string): Write | undefined {
   const { locations, members, byId } = selectSetup(phone.runtime.store.getState());
-  const [me, location, colleague] = [
-    byId.members[phone.memberId],
-    dice.oneOf(locations),
-    dice.oneOf(members),
-  ];
+  const me = byId.members[phone.memberId];
+  const location = dice.oneOf(locations);
+  const colleague = dice.oneOf(members);
   if (!me || !location || !colleague) return undefined;
   if (!may(me.role, 'leadCrew')) return punch(phone, me.id, location.id);
   if (dice.chance(65)) return batchWrite(phone, dice, location.id, mark);

@@ -64,8 +64,9 @@ async function officeWork(owner: Api, { dice, now }: World, leaderIds: string[])
       id: randomUUID(),
       body: { ...subject, batchIds: priced.map((batch) => batch.id) },
     });
-    if (priced.length > 0)
+    if (priced.length > 0) {
       await owner.finalizeInvoice({ id: draft.id, body: { expectedTotal: draft.total } });
+    }
   }
 }
 
@@ -74,10 +75,11 @@ async function befall(phone: Phone, { dice, connect }: World): Promise<void> {
   if (dice.chance(phone.storageFull ? 40 : 3)) phone.storageFull = !phone.storageFull;
   if (dice.chance(3)) phone.clockError = dice.between(-3 * HOUR_MS, 3 * HOUR_MS);
   if (dice.chance(4)) phone.kill();
-  if (dice.chance(2))
+  if (dice.chance(2)) {
     await connect(await phone.runtime.services.tokens.read(), () => 'en')
       .logout()
       .catch(noop);
+  }
 }
 
 /** Has five phones save some number of writes through every mishap, lets things settle, and takes stock. */

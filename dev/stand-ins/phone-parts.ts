@@ -10,15 +10,16 @@ export interface MemoryStorage extends KeyValueStore {
 }
 
 /** AsyncStorage in memory, with Android's limits: 6 MB in all, and no reading back a value of 2 MB. */
-export function memoryStorage(): MemoryStorage {
+function memoryStorage(): MemoryStorage {
   const values = new Map<string, string>();
   return {
     values,
     full: false,
     async getItem(key) {
       const value = values.get(key) ?? null;
-      if (value && Buffer.byteLength(value) > ANDROID.valueBytes)
+      if (value && Buffer.byteLength(value) > ANDROID.valueBytes) {
         throw new Error('Row too big to fit into CursorWindow');
+      }
       return value;
     },
     async setItem(key, value) {

@@ -43,7 +43,8 @@ async function firstBundle(url: string): Promise<void> {
 }
 
 const { lan } = parseArgs({ options: { lan: { type: 'string' } } }).values;
-const [port, appPort] = [await freePort('PORT', 3000), await freePort('APP_PORT', 8081)];
+const port = await freePort('PORT', 3000);
+const appPort = await freePort('APP_PORT', 8081);
 await ensureDevDatabase().catch((error: NodeJS.ErrnoException) =>
   giveUp(`Cannot use PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL.`),
 );
@@ -78,6 +79,7 @@ seeded = true;
 const address = `http://localhost:${appPort}`;
 await firstBundle(address);
 console.log(`\nGraat is running at ${address}${lan ? `, and for Expo Go at exp://${lan}:${appPort}` : ''}\n`);
-for (const [role, email] of Object.entries(TEST_LOGINS))
+for (const [role, email] of Object.entries(TEST_LOGINS)) {
   console.log(`  ${role.padEnd(9)} ${email.padEnd(20)} ${TEST_PASSWORD}`);
+}
 console.log('\nMails and their codes appear here. Ctrl-C stops everything.');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'natte handschoen';
-export const ADDRESS = { address: 'Noorderkade 12', postcode: '8321 MA', city: 'Urk' };
+const ADDRESS = { address: 'Noorderkade 12', postcode: '8321 MA', city: 'Urk' };
 export const COMPANY = {
   name: 'Zeezicht Fileerwerk',
   ...ADDRESS,
@@ -43,8 +43,9 @@ export function actor(server, token = undefined) {
     (method) =>
     async (path, body = undefined) => {
       const answer = await send(method, path, body);
-      if (answer.status >= 400)
+      if (answer.status >= 400) {
         throw new Error(`${answer.status} ${answer.body.error.code}: ${answer.body.error.message}`);
+      }
       return answer.body;
     };
   const put = verb('PUT');

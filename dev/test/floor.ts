@@ -6,10 +6,8 @@ export async function setUpFloor(api) {
   const add = (put, body) => put({ id: randomUUID(), body });
   const member = (name, role) =>
     add(api.putMember, { name, role, email: newEmail(), hourlyCost: 30, active: true });
-  const [leader, employee] = [
-    await member('Marek Bosman', 'leader'),
-    await member('Anna Kowalska', 'employee'),
-  ];
+  const leader = await member('Marek Bosman', 'leader');
+  const employee = await member('Anna Kowalska', 'employee');
   const client = await add(api.putClient, CLIENT);
   const hall = await add(api.putLocation, { name: 'Hall 2', clientId: client.id, leaderIds: [leader.id] });
   const { id: speciesId } = await add(api.putSpecies, { name: 'Cod' });

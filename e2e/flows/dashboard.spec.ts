@@ -1,8 +1,9 @@
 import { expect, test } from '../support/fixtures.ts';
 
 test('acceptance 6: two workers of 4 h on 400 kg do 50 kg/h', async ({ company, newPhone }) => {
-  for (const name of ['Anna', 'Radu'])
+  for (const name of ['Anna', 'Radu']) {
     await company.addHours(await company.addMember({ name }), '03-25 06:00', '03-25 10:00');
+  }
   await company.addBatch({ date: '2026-03-25', netKg: 400 });
   const phone = await newPhone(company.owner);
   await phone.tab('Dashboard');

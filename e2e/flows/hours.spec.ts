@@ -42,12 +42,13 @@ test("yesterday's crew of 12 is clocked in with two taps, takes a break and goes
   company,
   newPhone,
 }) => {
-  for (const number of range(12))
+  for (const number of range(12)) {
     await company.addHours(
       await company.addMember({ name: `Worker ${number}` }),
       '03-24 06:00',
       '03-24 14:00',
     );
+  }
   const phone = await newPhone(await company.invite('leader'));
   await phone.setOffline(true);
   await phone.tap('Clock crew in');
@@ -61,8 +62,9 @@ test("yesterday's crew of 12 is clocked in with two taps, takes a break and goes
     'Resume with 11 people',
     'Clock crew out',
     'Clock out 12 people',
-  ])
+  ]) {
     await phone.tap(label);
+  }
   await phone.setOffline(false);
   await phone.lacks(/not synced/);
   await expect

@@ -13,8 +13,9 @@ test('acceptance 8: three batches of week 12 become a numbered invoice, and are 
     { date: '2026-03-16' },
     { date: '2026-03-17', netKg: 150 },
     { date: '2026-03-22', sizeId: company.small.id, netKg: 80 },
-  ])
+  ]) {
     await company.addBatch(values);
+  }
   const phone = await newPhone(company.owner);
   await phone.tab('Invoices');
   await phone.open('Noorderkade Vis');
@@ -33,8 +34,9 @@ test('acceptance 8: three batches of week 12 become a numbered invoice, and are 
     'Cod · Large 400 € 1,20 € 480,00',
     'Cod · Small 80 € 1,50 € 120,00',
     'Btw 21% € 126,00',
-  ])
+  ]) {
     expect(front).toContain(text);
+  }
 
   await phone.back();
   await phone.tab('Today');

@@ -25,8 +25,9 @@ function misfits() {
     for (const figure of node.data.matchAll(/€\s?-?[\d.,]+\d/g)) {
       range.setStart(node, figure.index);
       range.setEnd(node, figure.index + figure[0].length);
-      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
         found.push(`wraps: ${figure[0]}`);
+      }
     }
   }
   return found;
@@ -49,11 +50,12 @@ export const test = base.extend({
       await page.addStyleTag({ content: enlargedText(textScale) });
       async function shoot(name, scrolledTo = undefined) {
         await expect(page.getByRole('progressbar')).toHaveCount(name.endsWith('loading') ? 1 : 0);
-        if (scrolledTo)
+        if (scrolledTo) {
           await phone
             .text(scrolledTo)
             .first()
             .evaluate((element) => element.scrollIntoView());
+        }
         await page.mouse.move(0, 0);
         await page.waitForTimeout(300);
         await page.screenshot({

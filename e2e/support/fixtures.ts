@@ -31,8 +31,12 @@ export const test = base.extend({
       page.on('pageerror', (error) => complaints.push(error.stack));
       page.on('console', (line) => {
         // Chromium itself reports each request that is refused or finds no network.
-        if (['warning', 'error'].includes(line.type()) && !line.text().startsWith('Failed to load resource'))
+        if (
+          ['warning', 'error'].includes(line.type()) &&
+          !line.text().startsWith('Failed to load resource')
+        ) {
           complaints.push(line.text());
+        }
       });
       await page.goto(server.url);
       const phone = phoneOn(page, language);

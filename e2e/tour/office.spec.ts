@@ -99,8 +99,9 @@ test('long names and large amounts', async ({ company, newPhone }) => {
     ['sizes', large, { label: 'Extra groot, zonder vel en graat' }],
     ['rates', rate, { pricePerKgNet: 123.4567 }],
   ];
-  for (const [path, record, values] of names)
+  for (const [path, record, values] of names) {
     await owner.put(`/${path}/${record.id}`, { ...record, ...values });
+  }
   await company.addBatch({ date: '2026-03-25', netKg: 9999.99, grossKg: 24_000 });
   await company.clockIn(owner, owner, '03-25 00:05');
   await company.clockIn(

@@ -47,8 +47,9 @@ async function parse(c: Context, { query, body }: Endpoint): Promise<object> {
 
 function answer(c: Context, endpoint: Endpoint, reply: unknown): Response {
   const headers = { 'cache-control': 'no-store' };
-  if (endpoint.file)
+  if (endpoint.file) {
     return c.body(reply as Uint8Array<ArrayBuffer>, 200, { ...headers, 'content-type': endpoint.file });
+  }
   if (!endpoint.reply) return c.body(null, endpoint.status);
   return c.json(reply, endpoint.status === 201 ? 201 : 200, headers);
 }

@@ -11,7 +11,7 @@ export interface Printer {
   toPdf(html: string): Promise<Buffer>;
 }
 
-export const PRINT_DEADLINE_MS = 30_000;
+const PRINT_DEADLINE_MS = 30_000;
 const AT_ONCE = 2;
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -37,7 +37,8 @@ export function findChromium(configuredPath: string | undefined): string {
 export function createPrinter(configuredPath: string | undefined): Printer {
   async function toPdf(html: string): Promise<Buffer> {
     const folder = await mkdtemp(join(tmpdir(), 'graat-print-'));
-    const [page, pdf] = [join(folder, 'page.html'), join(folder, 'page.pdf')];
+    const page = join(folder, 'page.html');
+    const pdf = join(folder, 'page.pdf');
     try {
       await writeFile(page, html);
       const flags = [

@@ -21,12 +21,3 @@ export type Permission = keyof typeof GRANTED_TO;
 export function may(role: Role, permission: Permission): boolean {
   return GRANTED_TO[permission].some((granted) => granted === role);
 }
-
-/** Whether a member records production and leads the crew at a location. */
-export function leads(
-  member: { id: string; role: Role },
-  location: { leaderIds?: readonly string[] },
-): boolean {
-  if (may(member.role, 'reachAllLocations')) return true;
-  return may(member.role, 'leadCrew') && (location.leaderIds?.includes(member.id) ?? false);
-}

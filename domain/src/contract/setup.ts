@@ -114,7 +114,6 @@ export const rateInput = z.object({
   pricePerKgNet: decimalField(4).positive().max(LIMITS.price),
   validFrom: dateField,
 });
-export type RateInput = z.output<typeof rateInput>;
 
 export const rateRecord = z.object({
   id: z.string(),

@@ -22,8 +22,9 @@ function refuseImpossible(shift: Shift, sheet: Timesheet, { now, timeZone }: Clo
     if (time !== null && Date.parse(time) > now + CLOCK_LEEWAY_MS) throw new Refusal('time_ahead', { field });
   }
   const startDate = dateIn(shift.start, timeZone);
-  if (![startDate, addDays(startDate, -1)].includes(shift.date))
+  if (![startDate, addDays(startDate, -1)].includes(shift.date)) {
     throw new Refusal('entry_date', { field: 'date' });
+  }
   if (shift.end === null && sheet.leftAt !== null) throw new Refusal('member_inactive', { field: 'end' });
 }
 

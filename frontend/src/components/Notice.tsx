@@ -60,12 +60,13 @@ export function Notice({
       </View>
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible role={tone === 'error' ? 'alert' : undefined} className={box}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable role="button" onPress={onPress} className={`${box} active:opacity-70`}>
       {content}

@@ -97,8 +97,9 @@ export function PeriodFilter(props: Props): ReactElement {
   const unit = custom ? 'custom' : unitOf(period);
   function choose(chosen: Unit): void {
     setCustom(chosen === 'custom');
-    if (chosen !== unit)
+    if (chosen !== unit) {
       onChange(periodAround(period.to < today ? period.to : today, chosen === 'custom' ? 'month' : chosen));
+    }
   }
   return (
     <>

@@ -34,7 +34,7 @@ export function EmptyState({ icon, title, message, children }: EmptyProps): Reac
   );
 }
 
-export function Skeleton(): ReactElement {
+function Skeleton(): ReactElement {
   const { t } = useWords();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">

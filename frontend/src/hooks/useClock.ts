@@ -21,6 +21,7 @@ export function useNow(stepMs: number = MINUTE_MS): number {
 }
 
 export function useToday(): IsoDate {
-  const [now, timeZone] = [useNow(), useTimeZone()];
+  const now = useNow();
+  const timeZone = useTimeZone();
   return useMemo(() => dateIn(now, timeZone), [now, timeZone]);
 }

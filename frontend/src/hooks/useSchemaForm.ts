@@ -66,8 +66,9 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   async function saveChecked(input: Input): Promise<void> {
     const failure = await action.run(() => save(input, { close }));
     if (failure?.kind !== 'refused') return;
-    for (const [name, message] of ownFields(failure.fields))
+    for (const [name, message] of ownFields(failure.fields)) {
       methods.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    }
   }
 
   const shownUnderField = action.failure?.kind === 'refused' && ownFields(action.failure.fields).length > 0;

@@ -8,8 +8,9 @@ export type Failure =
 
 export function failureOf(error: unknown, language: Language): Failure {
   const cause = error instanceof Refusal ? new Refused(error.status, error.bodyIn(language)) : error;
-  if (cause instanceof Refused)
+  if (cause instanceof Refused) {
     return { kind: 'refused', status: cause.status, message: cause.message, fields: cause.fields };
+  }
   if (cause instanceof Unreachable) return { kind: 'offline' };
   if (cause instanceof StorageFailed) return { kind: 'storage' };
   console.error(error);

@@ -13,8 +13,9 @@ export function saveBatch(visit: MemberVisit, id: string, input: BatchInput): Pr
     ]);
     if (!found) throw new Refusal('unknown_id', { field: 'locationId' });
     refuseForeignLocation(caller, input.locationId);
-    if (judgeBatchWrite(input, stored, { now, timeZone: caller.timeZone }) === 'repeat' && stored)
+    if (judgeBatchWrite(input, stored, { now, timeZone: caller.timeZone }) === 'repeat' && stored) {
       return stored;
+    }
 
     const pricing = priceBatch(input, found.price || null);
     const fields = {

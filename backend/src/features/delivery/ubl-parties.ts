@@ -24,8 +24,9 @@ export function electronicAddress(party: InvoiceParty): Identifier | undefined {
   const { country, vatNumber } = party;
   const kvk = kvkNumber(party);
   if (kvk || !vatNumber) return kvk;
-  if (vatNumber.startsWith('BE'))
+  if (vatNumber.startsWith('BE')) {
     return { '@schemeID': BELGIAN_ENTERPRISE, '#': vatNumber.slice(2).padStart(10, '0') };
+  }
   const scheme = VAT_SCHEMES[country];
   return scheme ? { '@schemeID': scheme, '#': vatNumber } : undefined;
 }

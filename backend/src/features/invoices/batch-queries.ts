@@ -42,8 +42,9 @@ export async function readChoices(
   const batches = await reading.db.all<BillableBatch>(sql`
     select ${selected(['id', 'date', 'locationId', 'speciesId', 'sizeId', 'netKg'])}, rate_applied as "pricePerKg"
     from batches where ${available} order by date, recorded_at, id limit ${LIMITS.invoiceBatches + 1}`);
-  if (batches.length > LIMITS.invoiceBatches)
+  if (batches.length > LIMITS.invoiceBatches) {
     throw new Refusal('invoice_too_large', { params: { limit: LIMITS.invoiceBatches } });
+  }
   return batches;
 }
 

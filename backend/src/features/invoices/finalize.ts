@@ -16,7 +16,7 @@ import { write, type Writing } from '../records/writes.ts';
 import { freeHeld, heldBy, lockHeld, readWork } from './batch-queries.ts';
 import { readClient } from './drafts.ts';
 import { readDocument, readInvoice, updateInvoice } from './queries.ts';
-import { invoiceView, type Frozen } from './view.ts';
+import { AMOUNTS, invoiceView, type Frozen } from './view.ts';
 
 const PARTY = ['name', 'address', 'postcode', 'city', 'country', 'vatNumber', 'cocNumber'] as const;
 
@@ -39,18 +39,10 @@ async function freeze(writing: Writing, draft: InvoiceSummary): Promise<void> {
   const { now, caller } = writing;
   const [company, client] = await Promise.all([readCompany(writing), readClient(writing, draft.clientId)]);
   const original = draft.correctsInvoiceId ? await readDocument(writing, draft.correctsInvoiceId) : null;
-  const [issueDate, year] = [dateIn(now, caller.timeZone), yearIn(now, caller.timeZone)];
+  const issueDate = dateIn(now, caller.timeZone);
+  const year = yearIn(now, caller.timeZone);
   const document: Frozen = {
-    ...pick(draft, [
-      'periodFrom',
-      'periodTo',
-      'lines',
-      'subtotal',
-      'vatPct',
-      'reverseCharge',
-      'vatAmount',
-      'total',
-    ]),
+    ...pick(draft, ['periodFrom', 'periodTo', ...AMOUNTS]),
     number: invoiceNumber(company.invoicePrefix, year, company.nextInvoiceNo),
     language: client.language,
     issueDate,

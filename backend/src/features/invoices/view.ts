@@ -25,6 +25,8 @@ interface Live {
   standing: PricedKg[];
 }
 
+export const AMOUNTS = ['lines', 'subtotal', 'vatPct', 'reverseCharge', 'vatAmount', 'total'] as const;
+
 const STORED = [
   'id',
   'companyId',
@@ -95,15 +97,7 @@ export const invoiceView: RecordView<InvoiceSummary, InvoiceRow> = {
     const stored = pick(row, [...STORED, 'status']);
     if (row.document) {
       const { document } = row;
-      const printed = pick(document, [
-        'number',
-        'lines',
-        'subtotal',
-        'vatPct',
-        'reverseCharge',
-        'vatAmount',
-        'total',
-      ]);
+      const printed = pick(document, ['number', ...AMOUNTS]);
       return { ...stored, ...printed, clientName: document.customer.name, dueAt: document.dueDate };
     }
     const { client, original } = row.live;

@@ -51,8 +51,9 @@ export const saveClient = saving<ClientInput, Client>(
 const storeLocation = saving<LocationInput, Location>(
   locationView,
   async (writing, { clientId, leaderIds }, stored) => {
-    if ((await countMembers(writing, leaderIds)) < leaderIds.length)
+    if ((await countMembers(writing, leaderIds)) < leaderIds.length) {
       throw new Refusal('unknown_id', { field: 'leaderIds' });
+    }
     if (stored && stored.clientId !== clientId && (await hasWork(writing, stored.id))) {
       throw new Refusal('location_in_use', { field: 'clientId' });
     }

@@ -16,8 +16,9 @@ export function DeleteButton({ title, message, action, onDelete }: Props): React
   const { t } = useWords();
   const { confirm } = useFeedback();
   async function deleteIfSure(): Promise<void> {
-    if (await confirm({ title, message, action: t('common.delete'), danger: true }))
+    if (await confirm({ title, message, action: t('common.delete'), danger: true })) {
       await action.run(onDelete, 'delete');
+    }
   }
   return <IconButton icon="trash-outline" tone="card" label={t('common.delete')} onPress={deleteIfSure} />;
 }

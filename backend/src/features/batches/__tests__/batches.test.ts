@@ -84,8 +84,9 @@ test("the database prices as the phone does, and the log's pages add up to its t
   while (pages.at(-1).next) pages.push(await owner.get(`${path}&after=${pages.at(-1).next}`));
   const batches = pages.flatMap(({ items }) => items);
   expect(new Set(batches.map(({ id }) => id)).size).toBe(230);
-  for (const batch of batches)
+  for (const batch of batches) {
     expect(batch).toMatchObject(priceBatch(batch, findRate(rates, batch)?.pricePerKgNet));
+  }
   expect(batches.find(({ netKg }) => netKg === 100.5).revenue).toBe(113.57);
   expect(pages[0].totals).toMatchObject([
     { batches: 230, revenue: sum(batches.map(({ revenue }) => revenue)) },

@@ -24,8 +24,9 @@ const batch = fc.record({ date: day, place: between(0, 2), size: between(0, 1), 
 
 /** The same tree, with every number allowed its final rounding. */
 function roughly(expected) {
-  if (typeof expected === 'number')
+  if (typeof expected === 'number') {
     return expect.toSatisfy((actual) => Math.abs(actual - expected) < 0.00501);
+  }
   return expected && mapValues(expected, roughly);
 }
 
@@ -102,8 +103,9 @@ test('the SQL agrees with the reference, for an owner, a leader and one client',
         };
         const tables = mapValues(keys, (key, table) => keyBy(actual[table], (row) => row[key]));
         expect({ ...actual, ...tables }).toMatchObject(roughly(expected));
-        for (const table of Object.keys(keys))
+        for (const table of Object.keys(keys)) {
           expect(actual[table]).toHaveLength(Object.keys(expected[table]).length);
+        }
 
         const allocated = sumBy(actual.products, ({ laborCost }) => laborCost);
         expect(allocated + actual.unallocatedLaborCost).toBeCloseTo(actual.totals.laborCost, 1);

@@ -83,8 +83,9 @@ test('the preview, the HTML and the UBL agree to the cent, and crediting everyth
           );
           expectAllToAgree(documents.at(-1), frame);
         }
-        for (const figure of ['subtotal', 'vatAmount', 'total'])
+        for (const figure of ['subtotal', 'vatAmount', 'total']) {
           expect(sumBy(documents, (amounts) => cents(amounts[figure]))).toBe(0);
+        }
       },
     ),
     { seed: 5, numRuns: 150 },

@@ -59,8 +59,9 @@ test('names in any alphabet, with markup, stay text; and reverse charge is state
   });
   expect(invoice).toMatchObject({ vatPct: 0, total: 300 });
   const [front] = await pdfPages(await owner.get(`${path}/pdf`));
-  for (const text of [name, 'btw verlegd', 'BE0000000196', 'Belgium', 'Total €300.00'])
+  for (const text of [name, 'btw verlegd', 'BE0000000196', 'Belgium', 'Total €300.00']) {
     expect(front).toContain(text);
+  }
   const { Invoice } = new XMLParser({ removeNSPrefix: true, parseTagValue: false }).parse(
     await owner.get(`${path}/ubl`),
     true,
@@ -102,12 +103,13 @@ test('two exports at once send one mail, and a later one none', async () => {
     await owner.post(`${path}/export`),
   ];
   expect(server.mail.mails).toMatchObject([{ recipient: INBOX, attachments: [{}, {}] }]);
-  for (const answer of answers)
+  for (const answer of answers) {
     expect(answer).toMatchObject({
       status: 'exported',
       externalId: server.mail.mails[0].messageId,
       sentAt: null,
     });
+  }
   expect(await owner.post(`${path}/email`)).toMatchObject({ status: 'exported', sentAt: expect.any(String) });
 });
 

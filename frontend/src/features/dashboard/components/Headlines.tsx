@@ -17,7 +17,8 @@ export function Headlines({ figures, before, periodBefore }: Props): ReactElemen
     label: string,
     show: (value: number) => string,
   ): Figure {
-    const [value, was] = [figures.totals[name], before?.totals[name]];
+    const value = figures.totals[name];
+    const was = before?.totals[name];
     if (value === null) return { value: '–', label };
     const change = was ? Math.round(((value - was) / Math.abs(was)) * 100) : null;
     const trend =

@@ -9,7 +9,8 @@ import type { FiguresProps } from './Gaps.tsx';
 /** Losses come first, so that they never hide under the fold. */
 export function ProfitCard({ figures, query }: FiguresProps): ReactElement {
   const { t, format } = useWords();
-  const [{ productName }, navigate] = [useSetup(), useNavigate()];
+  const { productName } = useSetup();
+  const navigate = useNavigate();
   const products = orderBy(
     figures.products,
     [({ profit }) => profit < 0, ({ profit }) => Math.abs(profit)],

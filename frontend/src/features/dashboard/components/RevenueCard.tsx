@@ -12,7 +12,8 @@ import type { FiguresProps } from './Gaps.tsx';
 
 function OverTime({ figures, query, grain }: FiguresProps & { grain: Grain }): ReactElement {
   const { t, format } = useWords();
-  const [today, navigate] = [useToday(), useNavigate()];
+  const today = useToday();
+  const navigate = useNavigate();
   const yearOf = (date: IsoDate): string => date.slice(0, 4);
   const labels: Record<Grain, (from: IsoDate) => string> = {
     day: (from) =>
@@ -43,7 +44,8 @@ function OverTime({ figures, query, grain }: FiguresProps & { grain: Grain }): R
 
 function PerClient({ figures, query }: FiguresProps): ReactElement {
   const { format } = useWords();
-  const [{ nameOf }, navigate] = [useSetup(), useNavigate()];
+  const { nameOf } = useSetup();
+  const navigate = useNavigate();
   const clients = orderBy(figures.revenueByClient, ['revenue'], ['desc']);
   return (
     <Folded items={clients}>

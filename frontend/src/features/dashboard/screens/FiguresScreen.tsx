@@ -57,7 +57,8 @@ function Figures(props: FiguresProps): ReactElement {
 /** The Dashboard tab. */
 export function FiguresScreen(): ReactElement {
   const { t, format } = useWords();
-  const [{ clients }, today] = [useSetup(), useToday()];
+  const { clients } = useSetup();
+  const today = useToday();
   const [chosen, setPeriod] = useState<Period>();
   const [clientId, setClientId] = useState('');
   const query = { ...(chosen ?? periodAround(today, 'week')), clientId: clientId || undefined };

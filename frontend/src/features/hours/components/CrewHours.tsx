@@ -28,7 +28,8 @@ interface Place {
 
 function FlaggedNotice(): ReactElement | null {
   const { t, format } = useWords();
-  const [navigate, { nameOf }] = [useNavigate(), useSetup()];
+  const navigate = useNavigate();
+  const { nameOf } = useSetup();
   const [latest, ...others] = useFlaggedShifts().data;
   if (!latest) return null;
   return (
@@ -51,7 +52,9 @@ export function CrewHours({
   onChange,
 }: Place & { above: ReactNode; onChange(change: Partial<Place>): void }): ReactElement {
   const { t, format } = useWords();
-  const [setup, now, navigate] = [useSetup(), useNow(), useNavigate()];
+  const setup = useSetup();
+  const now = useNow();
+  const navigate = useNavigate();
   const filter = { from: date, to: date, locationId };
   const read = useShiftsIn(filter);
   const ranks = new Map(setup.members.map(({ id }, rank) => [id, rank]));

@@ -9,7 +9,10 @@ import { usePunches } from '../hooks/usePunches.ts';
 /** Asks when work stopped, for an entry that has been open for more than 16 hours. */
 export function ForgottenClockOut({ shift }: { shift: Shift }): ReactElement {
   const { t, format, language } = useWords();
-  const [now, timeZone, { clockOut }, action] = [useNow(), useTimeZone(), usePunches(), useAction()];
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const { clockOut } = usePunches();
+  const action = useAction();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const time = readTypedTime(typed);

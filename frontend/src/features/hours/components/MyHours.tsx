@@ -21,7 +21,9 @@ import { ShiftRow } from './ShiftRow.tsx';
 
 export function MyHours({ above }: { above: ReactNode }): ReactElement {
   const { t, format } = useWords();
-  const [me, now, today] = [useMe(), useNow(), useToday()];
+  const me = useMe();
+  const now = useNow();
+  const today = useToday();
   const [chosenWeek, setWeek] = useState<Period>();
   const filter = { ...(chosenWeek ?? periodAround(today, 'week')), memberId: me.id };
   const read = useShiftsIn(filter);

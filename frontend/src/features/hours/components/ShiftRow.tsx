@@ -28,12 +28,13 @@ interface Props {
 export const ShiftRow = memo(function ShiftRow({ shift, about, first, inert }: Props): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const [{ nameOf, byId }, { role }, now, navigate] = [useSetup(), useMe(), useNow(), useNavigate()];
-  const [times, member, place] = [
-    timesOf(words, shift),
-    nameOf('members', shift.memberId),
-    nameOf('locations', shift.locationId),
-  ];
+  const { nameOf, byId } = useSetup();
+  const { role } = useMe();
+  const now = useNow();
+  const navigate = useNavigate();
+  const times = timesOf(words, shift);
+  const member = nameOf('members', shift.memberId);
+  const place = nameOf('locations', shift.locationId);
   const texts: Record<Props['about'], RowProps> = {
     member: { icon: 'initials', title: member, detail: times },
     memberAndDay: {

@@ -37,7 +37,9 @@ const LONGEST_BREAK_MS = 4 * HOUR_MS;
 
 /** Every active member, as seen from one location. */
 export function useCrew(locationId: string): CrewMember[] {
-  const [{ members }, now, today] = [useSetup(), useNow(), useToday()];
+  const { members } = useSetup();
+  const now = useNow();
+  const today = useToday();
   const latestShifts = useAppSelector(selectLatestShifts);
   const here = useAppSelector(selectShiftsByLocation)[locationId];
   const breaks = useAppSelector(({ memory }) => memory.breaks);
@@ -54,7 +56,8 @@ export function useCrew(locationId: string): CrewMember[] {
     }
     const crewOn = (day: string | undefined): Set<string> =>
       new Set(here?.filter(({ date }) => date === day).map(({ memberId }) => memberId));
-    const [todays, previous] = [crewOn(today), crewOn(here?.filter(({ date }) => date < today).at(-1)?.date)];
+    const todays = crewOn(today);
+    const previous = crewOn(here?.filter(({ date }) => date < today).at(-1)?.date);
     const atWork = here?.some((shift) => isRunning(shift, now));
     // While others are still at work, whoever has clocked out today has gone home.
     const isExpected = (id: string): boolean => (todays.has(id) ? !atWork : previous.has(id));

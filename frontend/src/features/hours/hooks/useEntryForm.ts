@@ -39,14 +39,12 @@ interface EntryForm {
 export function useEntryForm({ editing, values: given, replacing }: StackParams['EntryForm']): EntryForm {
   const { format, language } = useWords();
   const { now } = useRuntime();
-  const [me, sync, shifts, timeZone, today, newId] = [
-    useMe(),
-    useSync(),
-    useShifts(),
-    useTimeZone(),
-    useToday(),
-    useNewId(),
-  ];
+  const me = useMe();
+  const sync = useSync();
+  const shifts = useShifts();
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const newId = useNewId();
   const id = given.id ?? newId;
   const startDate = given.start ? dateIn(given.start, timeZone) : (given.date ?? today);
   const defaults = {
@@ -63,7 +61,8 @@ export function useEntryForm({ editing, values: given, replacing }: StackParams[
 
   /** A time that was left alone keeps its seconds, and one that is typed to meet another entry takes that one's. */
   function spanOf({ memberId, date, ...typed }: EntryValues): EntryForm['span'] {
-    const [startTime, endTime] = [readTypedTime(typed.start), readTypedTime(typed.end)];
+    const startTime = readTypedTime(typed.start);
+    const endTime = readTypedTime(typed.end);
     if (!startTime) return {};
     const minuteOf = (moment: Instant): number => Math.floor(Date.parse(moment) / MINUTE_MS);
     const meeting = (moment: Instant, side: 'start' | 'end'): Instant =>
@@ -105,8 +104,9 @@ export function useEntryForm({ editing, values: given, replacing }: StackParams[
         (name) => !readTypedTime(values[name]) && (name === 'start' || values.end.trim() || editing?.end),
       );
       const fields = Object.fromEntries(untimed.map((name) => [name, describeProblem('time', language)]));
-      if (span.end && span.end !== given.end && readTypedTime(values.start) === readTypedTime(values.end))
+      if (span.end && span.end !== given.end && readTypedTime(values.start) === readTypedTime(values.end)) {
         fields.end = describeProblem('end_before_start', language);
+      }
       return Object.keys(fields).length === 0
         ? checked
         : { ok: false, fields: { ...(!checked.ok && checked.fields), ...fields } };
@@ -126,7 +126,7 @@ export function useEntryForm({ editing, values: given, replacing }: StackParams[
     form,
     span: spanOf(form.values),
     async remove(reason) {
-      if (editing)
+      if (editing) {
         await sync.save(
           [
             {
@@ -138,6 +138,7 @@ export function useEntryForm({ editing, values: given, replacing }: StackParams[
           ],
           replacing,
         );
+      }
       form.close();
     },
   };

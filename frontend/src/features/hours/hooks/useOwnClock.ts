@@ -26,7 +26,11 @@ const REST_MS = 1000;
 export function useOwnClock(): OwnClock {
   const { t, format } = useWords();
   const { tell } = useFeedback();
-  const [me, shifts, now, punches, action] = [useMe(), useOwnShifts(), useNow(), usePunches(), useAction()];
+  const me = useMe();
+  const shifts = useOwnShifts();
+  const now = useNow();
+  const punches = usePunches();
+  const action = useAction();
   const options = optionsOf(distinctLocations(useSetup()));
   const [picked, setPicked] = useState<string>();
   const [tried, setTried] = useState(false);

@@ -23,7 +23,9 @@ export function useOwnShifts(): ShownShift[] {
 }
 
 function useServerShifts(query: (Partial<ShiftFilter> & { flagged?: 'true' }) | null): RemoteShifts {
-  const [queue, { id }, timeZone] = [useAppSelector(selectQueued), useMe(), useTimeZone()];
+  const queue = useAppSelector(selectQueued);
+  const { id } = useMe();
+  const timeZone = useTimeZone();
   const { data, ...remote } = useRemote('listClockEntries', query && { query }, { keep: true });
   return {
     ...remote,
@@ -51,7 +53,9 @@ export function useShiftsIn(filter: ShiftFilter): RemoteShifts {
 
 /** The flagged entries of any day at the member's own locations, newest first. */
 export function useFlaggedShifts(): Remote<ShownShift[]> & { data: ShownShift[] } {
-  const [recent, now, { byId }] = [useShifts(), useNow(), useSetup()];
+  const recent = useShifts();
+  const now = useNow();
+  const { byId } = useSetup();
   const { data: older, ...remote } = useServerShifts({ flagged: 'true', to: addDays(useRecentFrom(), -1) });
   const data = useMemo(() => {
     const flagged = [...(older ?? []), ...recent].filter(

@@ -30,7 +30,9 @@ const NIGHT_ENDS = '05:00';
 export function EntryFormScreen({ route: { params } }: ScreenProps<'EntryForm'>): ReactElement {
   const { editing } = params;
   const { t, format, language } = useWords();
-  const [setup, now, { confirm }] = [useSetup(), useNow(), useFeedback()];
+  const setup = useSetup();
+  const now = useNow();
+  const { confirm } = useFeedback();
   const {
     form,
     span: { start, end = null },
@@ -40,8 +42,9 @@ export function EntryFormScreen({ route: { params } }: ScreenProps<'EntryForm'>)
 
   async function removeIfSure(): Promise<void> {
     const reason = check(clockEntryInput.shape.editReason, editReason, language);
-    if (!reason.ok)
+    if (!reason.ok) {
       return form.methods.setError('editReason', { message: t('hours.removeReason') }, { shouldFocus: true });
+    }
     if (
       await confirm({
         title: t('hours.removeTitle'),

@@ -16,13 +16,11 @@ import { useShifts } from '../hooks/useShifts.ts';
 
 export function HoursScreen({ route: { params = {} }, navigation }: TabProps<'Hours'>): ReactElement {
   const { t } = useWords();
-  const [{ locations }, shifts, now, today, navigate] = [
-    useSetup(),
-    useShifts(),
-    useNow(),
-    useToday(),
-    useNavigate(),
-  ];
+  const { locations } = useSetup();
+  const shifts = useShifts();
+  const now = useNow();
+  const today = useToday();
+  const navigate = useNavigate();
   const leads = may(useMe().role, 'leadCrew');
   const locationId = preselect(
     everyOption(locations),
@@ -50,13 +48,14 @@ export function HoursScreen({ route: { params = {} }, navigation }: TabProps<'Ho
   );
   const frame = { title: t(leads ? 'common.tabs.Hours' : 'hours.mine'), banner: <SyncBanner /> };
 
-  if (!showsCrew)
+  if (!showsCrew) {
     return (
       <Screen {...frame}>
         <MyHours above={choice} />
       </Screen>
     );
-  if (!locationId)
+  }
+  if (!locationId) {
     return (
       <Screen {...frame}>
         <Page>
@@ -65,6 +64,7 @@ export function HoursScreen({ route: { params = {} }, navigation }: TabProps<'Ho
         </Page>
       </Screen>
     );
+  }
   return (
     <Screen
       {...frame}

@@ -10,7 +10,9 @@ import { subjectFor, subjectOf } from '../subjects.ts';
 /** The client and the period, and what deserves a look before finalizing. */
 export function DraftHeader({ draft }: { draft: Draft }): ReactElement {
   const { t, format } = useWords();
-  const [{ clients, productName }, today, navigate] = [useSetup(), useToday(), useNavigate()];
+  const { clients, productName } = useSetup();
+  const today = useToday();
+  const navigate = useNavigate();
   const { subject, setSubject, periodError } = draft;
   const clientId = subject.clientId ?? '';
   const period = { from: subject.periodFrom ?? today, to: subject.periodTo ?? today };

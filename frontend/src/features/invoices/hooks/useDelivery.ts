@@ -30,8 +30,9 @@ export function useDelivery({
           message: t('invoices.emailMessage', { address }),
           action: t('invoices.send'),
         }))
-      )
+      ) {
         return;
+      }
       await change((api) => api.emailInvoice({ id }));
       tell(t('invoices.emailed'));
     },

@@ -43,7 +43,9 @@ interface Selection {
 
 export function useDraft(stored: Invoice | undefined, firstSubject: DraftSubject): Draft {
   const { language } = useWords();
-  const [{ sizes, nameOf }, change, newId] = [useSetup(), useChange(), useNewId()];
+  const { sizes, nameOf } = useSetup();
+  const change = useChange();
+  const newId = useNewId();
   const id = stored?.id ?? newId;
   const [firstSelection] = useState<Selection>(() => ({ all: !stored, except: new Set(stored?.batchIds) }));
   const [subject, setSubject] = useState(firstSubject);

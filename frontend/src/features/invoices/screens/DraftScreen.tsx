@@ -32,7 +32,7 @@ import { lastWeek, subjectOf } from '../subjects.ts';
 
 function NothingYet({ draft: { subject, choices, periodError } }: { draft: Draft }): ReactElement | null {
   const { t } = useWords();
-  if (!subject.clientId)
+  if (!subject.clientId) {
     return (
       <EmptyState
         icon="business-outline"
@@ -40,6 +40,7 @@ function NothingYet({ draft: { subject, choices, periodError } }: { draft: Draft
         message={t('invoices.chooseClientDetail')}
       />
     );
+  }
   if (periodError) return null;
   if (!choices.data) return <Awaiting read={choices} offlineMessage={t('invoices.offline')} />;
   return (
@@ -58,7 +59,8 @@ function DraftEditor({
 }: ScreenProps<'Draft'> & { stored?: Invoice }): ReactElement {
   const { t, format } = useWords();
   const { confirm, tell } = useFeedback();
-  const [{ clients, nameOf, productName }, today] = [useSetup(), useToday()];
+  const { clients, nameOf, productName } = useSetup();
+  const today = useToday();
   const given = stored
     ? pick(stored, ['clientId', 'periodFrom', 'periodTo', 'correctsInvoiceId'])
     : route.params.subject;
@@ -85,8 +87,9 @@ function DraftEditor({
       total: format.euro(total),
       client: nameOf('clients', subject.clientId ?? ''),
     });
-    if (!(await confirm({ title: t('invoices.finalizeTitle'), message, action: t('invoices.finalize') })))
+    if (!(await confirm({ title: t('invoices.finalizeTitle'), message, action: t('invoices.finalize') }))) {
       return;
+    }
     await draft.finalize(total);
     release();
     navigation.replace('Invoice', { id: draft.id });

@@ -27,7 +27,9 @@ import { subjectFor } from '../subjects.ts';
 
 function UnbilledCard({ items }: { items: Unbilled[] }): ReactElement {
   const { t, format } = useWords();
-  const [{ nameOf }, today, navigate] = [useSetup(), useToday(), useNavigate()];
+  const { nameOf } = useSetup();
+  const today = useToday();
+  const navigate = useNavigate();
   return (
     <Card rows>
       <CardTitle title={t('invoices.unbilled')} />
@@ -77,7 +79,9 @@ function InvoiceRow({ invoice, first }: { invoice: InvoiceSummary; first: boolea
 
 export function InvoicesScreen(): ReactElement {
   const { t } = useWords();
-  const [{ clients }, reachable, navigate] = [useSetup(), useReachable(), useNavigate()];
+  const { clients } = useSetup();
+  const reachable = useReachable();
+  const navigate = useNavigate();
   const [query, setQuery] = useState<{ status?: InvoiceStatus; clientId?: string }>({});
   const unbilled = useRemote('listUnbilled', undefined);
   const log = useRemotePages('getInvoiceLog', { query });

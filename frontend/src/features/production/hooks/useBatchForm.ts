@@ -51,13 +51,11 @@ export function useBatchForm({ editing, values: given, replacing }: StackParams[
   const { t, format, language } = useWords();
   const { services, now } = useRuntime();
   const { tell } = useFeedback();
-  const [navigation, setup, sync, action, start] = [
-    useNavigation(),
-    useSetup(),
-    useSync(),
-    useAction(),
-    useBatchStart(given),
-  ];
+  const navigation = useNavigation();
+  const setup = useSetup();
+  const sync = useSync();
+  const action = useAction();
+  const start = useBatchStart(given);
   const [values, setValues] = useState(start.values);
   const [tried, setTried] = useState(false);
   // From a save until the next key there is nothing to save, so that a double tap saves once.
@@ -107,12 +105,14 @@ export function useBatchForm({ editing, values: given, replacing }: StackParams[
 
   async function remove(): Promise<void> {
     const was = checked(start.values);
-    if (editing && was.ok)
+    if (editing && was.ok) {
       await sync.save([{ kind: 'deleteBatch', id: editing.id, was: was.value }]).then(close);
+    }
   }
 
   const rate = rateOf(setup, values);
-  const [netKg, grossKg] = [kgIn(values.netKg), kgIn(values.grossKg) ?? 0];
+  const netKg = kgIn(values.netKg);
+  const grossKg = kgIn(values.grossKg) ?? 0;
   const result = tried && checked(values);
   return {
     values,

@@ -60,7 +60,10 @@ function logOf(candidates: ShownBatch[], filter: BatchFilter, unread: SizeTotal[
 
 /** Any period's batches: recent ones from the phone, older ones from the server. Unsent work counts in both. */
 export function useBatchLog(filter: BatchFilter): Remote<Log> & { readMore(): void } {
-  const [recent, setup, queue, sync] = [useBatches(), useSetup(), useAppSelector(selectQueued), useSync()];
+  const recent = useBatches();
+  const setup = useSetup();
+  const queue = useAppSelector(selectQueued);
+  const sync = useSync();
   const onPhone = filter.from >= useRecentFrom();
   const { data: pages, ...remote } = useRemotePages('getBatchLog', onPhone ? null : { query: filter });
   useEffect(() => void sync.pull().catch(noop), [sync]);

@@ -14,7 +14,8 @@ export function useSignOut(): () => Promise<void> {
     const message = count > 0 ? t('session.signOutUnsynced', { count }) : t('session.signOutMessage');
     if (
       await confirm({ title: t('session.signOutTitle'), message, action: t('session.signOut'), danger: true })
-    )
+    ) {
       await session.signOut();
+    }
   };
 }

@@ -35,8 +35,9 @@ export function createSession(core: Core): Session {
       api: watchedApi(services.connect(token, core.language), {
         onReachable: (reachable) => store.dispatch(sessionChanged({ reachable })),
         onExpired() {
-          if (current === made && token)
+          if (current === made && token) {
             end(store.getState().session.identity?.account.email ?? null).catch(noop);
+          }
         },
       }),
     };
@@ -45,8 +46,9 @@ export function createSession(core: Core): Session {
 
   async function enter(token: string, identity: Identity): Promise<void> {
     const entered = (current = connect(token));
-    if (identity.member)
+    if (identity.member) {
       entered.sync = await openSync(core, entered.api, identity.member.id, () => current === entered);
+    }
     store.dispatch(sessionChanged({ identity, expiredEmail: null }));
   }
 

@@ -14,8 +14,9 @@ export function watchedApi(api: Api, { onReachable, onExpired }: Watchers): Api 
       return reply;
     } catch (error) {
       onReachable(!(error instanceof Unreachable));
-      if (error instanceof Refused && error.status === 401 && ENDPOINTS[name].access !== 'anyone')
+      if (error instanceof Refused && error.status === 401 && ENDPOINTS[name].access !== 'anyone') {
         onExpired();
+      }
       throw error;
     }
   });

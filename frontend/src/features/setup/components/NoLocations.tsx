@@ -9,7 +9,8 @@ import { useStepsLeft } from '../hooks/useProgress.ts';
 /** Opens Setup at the first list that is still empty. */
 export function SetupButton(): ReactElement {
   const { t } = useWords();
-  const [navigate, [tab = 'locations']] = [useNavigate(), useStepsLeft()];
+  const navigate = useNavigate();
+  const [tab = 'locations'] = useStepsLeft();
   return (
     <Button
       icon="options-outline"

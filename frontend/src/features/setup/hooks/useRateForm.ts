@@ -25,7 +25,10 @@ export function useRateForm(given: StackParams['RateForm']): RateForm {
   const { t, format } = useWords();
   const { tell } = useFeedback();
   const { clients, species, sizesOf, ratesFor } = useSetup();
-  const [change, newId, today, batches] = [useChange(), useIdMaker(), useToday(), useBatches()];
+  const change = useChange();
+  const newId = useIdMaker();
+  const today = useToday();
+  const batches = useBatches();
   const [picked, setPicked] = useState<Rate>();
 
   /** Early enough for the recent batches that wait for this rate. */

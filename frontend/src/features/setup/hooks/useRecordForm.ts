@@ -23,7 +23,8 @@ export function useRecordForm<Values extends FieldValues>(
 ): Form<Values> {
   const { format } = useWords();
   const stored: Record<string, unknown> = useSetup().byId[kind][id ?? ''] ?? {};
-  const [change, newId] = [useChange(), useNewId()];
+  const change = useChange();
+  const newId = useNewId();
   const endpoint = `put${RESOURCES[kind]}` as const;
   const typed = Object.entries(blank).map(([name, empty]) => {
     const value = stored[name] ?? empty;

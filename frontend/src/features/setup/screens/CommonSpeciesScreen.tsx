@@ -11,7 +11,8 @@ import { useSetup } from '../hooks/useSetup.ts';
 export function CommonSpeciesScreen({ navigation }: ScreenProps<'CommonSpecies'>): ReactElement {
   const { t, format, language } = useWords();
   const known = useSetup().species.map(({ name }) => name.toLowerCase());
-  const [change, newId] = [useChange(), useIdMaker()];
+  const change = useChange();
+  const newId = useIdMaker();
   const { run, running, failure } = useAction();
   const [chosen, setChosen] = useState<CommonSpecies[]>([]);
 

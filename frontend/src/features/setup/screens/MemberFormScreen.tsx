@@ -30,7 +30,10 @@ const newSchema = schema.extend({ hourlyCost: orElse(hourlyCostField, 0) });
 export function MemberFormScreen({ route: { params } }: ScreenProps<'MemberForm'>): ReactElement {
   const { t, format } = useWords();
   const { tell } = useFeedback();
-  const [setup, change, newId, today] = [useSetup(), useChange(), useNewId(), useToday()];
+  const setup = useSetup();
+  const change = useChange();
+  const newId = useNewId();
+  const today = useToday();
   const id = params.id ?? newId;
   const stored = params.id ? setup.byId.members[id] : undefined;
   const costs = stored?.hourlyCosts ?? [];
@@ -42,11 +45,12 @@ export function MemberFormScreen({ route: { params } }: ScreenProps<'MemberForm'
   async function lead(api: Api, locationIds: string[]): Promise<void> {
     const changed = xor(ledIds, locationIds);
     for (const { clientId = '', leaderIds = [], ...location } of setup.locations) {
-      if (changed.includes(location.id))
+      if (changed.includes(location.id)) {
         await api.putLocation({
           id: location.id,
           body: { ...location, clientId, leaderIds: xor(leaderIds, [id]) },
         });
+      }
     }
   }
 

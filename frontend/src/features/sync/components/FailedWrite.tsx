@@ -28,8 +28,9 @@ export function FailedWrite({ item }: { item: Failed }): ReactElement {
         action: t('common.discard'),
         danger: true,
       })
-    )
+    ) {
       await discard(item);
+    }
   }
 
   return (

@@ -12,7 +12,8 @@ export function useSync(): Sync {
 }
 
 export function useKeepInSync(): void {
-  const [runtime, sync] = [useRuntime(), useSync()];
+  const runtime = useRuntime();
+  const sync = useSync();
   useEffect(() => keepInSync(runtime, sync), [runtime, sync]);
 }
 

@@ -14,8 +14,9 @@ export function keepInSync({ services, store }: Core, sync: Pick<Sync, 'run'>): 
   async function round(): Promise<void> {
     failures = (await sync.run()) ? 0 : failures + 1;
     clearTimeout(timer);
-    if (awake)
+    if (awake) {
       timer = setTimeout(round, failures ? Math.min(1000 * 2 ** failures, LONGEST_WAIT_MS) : POLL_MS);
+    }
   }
 
   function restart(): void {

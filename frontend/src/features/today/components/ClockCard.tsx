@@ -56,7 +56,9 @@ export function RunningShift({ shift, large }: { shift: ShownShift; large?: bool
 /** A leader's or owner's own clock, kept small above their locations. */
 export function ClockCard(): ReactElement | null {
   const { t, format } = useWords();
-  const [clock, now, today] = [useOwnClock(), useNow(), useToday()];
+  const clock = useOwnClock();
+  const now = useNow();
+  const today = useToday();
   const worked = useOwnShifts().filter(({ date }) => date === today);
   if (clock.forgotten) return <ForgottenClockOut shift={clock.forgotten} />;
   if (!clock.running && clock.location.options.length === 0) return null;

@@ -38,8 +38,12 @@ function Contents({ floor }: { floor: Floor }): ReactElement {
   const { location, date, batches, shifts } = floor;
   const locationId = location.id;
   const { t, format } = useWords();
-  const [{ nameOf }, now, today, navigate] = [useSetup(), useNow(), useToday(), useNavigate()];
-  const [netKg, hours] = [totalOf(batches, 'netKg'), totalHours(shifts, now)];
+  const { nameOf } = useSetup();
+  const now = useNow();
+  const today = useToday();
+  const navigate = useNavigate();
+  const netKg = totalOf(batches, 'netKg');
+  const hours = totalHours(shifts, now);
   const running = shifts.filter((shift) => isRunning(shift, now)).length;
   const figures = [
     { value: format.number(netKg), label: t('common.kgNet') },

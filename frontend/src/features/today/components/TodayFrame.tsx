@@ -11,7 +11,9 @@ const GREETINGS = ['morning', 'morning', 'afternoon', 'evening'] as const;
 
 export function TodayFrame({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactElement {
   const { t, format } = useWords();
-  const [now, today, navigate] = [useNow(), useToday(), useNavigate()];
+  const now = useNow();
+  const today = useToday();
+  const navigate = useNavigate();
   const hour = Number(format.time(now).slice(0, 2));
   return (
     <Screen

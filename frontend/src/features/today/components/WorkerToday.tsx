@@ -26,7 +26,8 @@ import { TodayFrame } from './TodayFrame.tsx';
 
 function OwnWeek({ workDate }: { workDate: string }): ReactElement {
   const { t, format } = useWords();
-  const [now, navigate] = [useNow(), useNavigate()];
+  const now = useNow();
+  const navigate = useNavigate();
   const week = periodAround(workDate, 'week');
   const shifts = useOwnShifts().filter(({ date }) => isWithin(date, week));
   const on = (day: string): typeof shifts => shifts.filter(({ date }) => date === day);
@@ -69,7 +70,9 @@ function OwnWeek({ workDate }: { workDate: string }): ReactElement {
 /** For an employee the clock is the whole screen. */
 export function WorkerToday(): ReactElement {
   const { t } = useWords();
-  const [clock, today, sync] = [useOwnClock(), useToday(), useSync()];
+  const clock = useOwnClock();
+  const today = useToday();
+  const sync = useSync();
   const { running, forgotten, location } = clock;
   const canPunch = !forgotten && (!!running || location.options.length > 0);
   const footer = canPunch && (

@@ -30,13 +30,11 @@ export function useHomeLocationId(): string | undefined {
  * running keeps its day on the list.
  */
 export function useFloors(): Floor[] {
-  const [{ locations }, batches, now, today, homeId] = [
-    useSetup(),
-    useBatches(),
-    useNow(),
-    useToday(),
-    useHomeLocationId(),
-  ];
+  const { locations } = useSetup();
+  const batches = useBatches();
+  const now = useNow();
+  const today = useToday();
+  const homeId = useHomeLocationId();
   const shiftsAt = useAppSelector(selectShiftsByLocation);
   const ownDate = useOwnShifts().find((shift) => isRunning(shift, now))?.date ?? today;
   return useMemo(() => {

@@ -29,7 +29,8 @@ function Above(): ReactElement {
 
 function Below(): ReactElement {
   const { t } = useWords();
-  const [today, navigate] = [useToday(), useNavigate()];
+  const today = useToday();
+  const navigate = useNavigate();
   return (
     <Card rows>
       <Row
@@ -43,12 +44,14 @@ function Below(): ReactElement {
   );
 }
 
-const [above, below] = [<Above key="above" />, <Below key="below" />];
+const above = <Above key="above" />;
+const below = <Below key="below" />;
 const drawFloor = ({ item }: { item: Floor }): ReactElement => <FloorCard floor={item} />;
 
 function LeaderToday(): ReactElement {
   const { t } = useWords();
-  const [floors, navigate] = [useFloors(), useNavigate()];
+  const floors = useFloors();
+  const navigate = useNavigate();
   const hasLocations = floors.length > 0;
   const canRecord = !useStepsLeft().includes('sizes') && hasLocations;
   return (
