@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Services } from '@graat/backend/src/platform/context.ts';
 import {
   DEFAULT_TIME_ZONE,
+  REFUSALS,
   addDays,
   instantAt,
   periodAround,
@@ -9,9 +10,7 @@ import {
   type Invoice,
   type IsoDate,
 } from '@graat/domain';
-import sql from 'sql-template-tag';
-import { UNREACHABLE_INBOX } from '../stand-ins/accounting.ts';
-import { COMPANY } from './names.ts';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Plan } from './plans.ts';
 
 /** Invoices everything before last week, and leaves the latest invoices in every status. */
@@ -46,16 +45,13 @@ export async function addInvoices(
     await owner.finalizeInvoice({ id, body: { expectedTotal: total } });
   }
   services.clock = clock;
-  const olderIds = drafts.slice(5).map(({ id }) => id);
-  await services.db.all(
-    sql`update invoices set sent_at = issued_at, exported_at = issued_at where id = any(${olderIds}::uuid[])`,
-  );
 
-  const [, , sent, failed, exported] = drafts;
-  if (!sent || !failed || !exported) return;
-  await Promise.all([sent, failed, exported].map(({ id }) => owner.emailInvoice({ id })));
-  await owner.putCompany({ body: { ...COMPANY, accountingEmail: UNREACHABLE_INBOX } });
-  await owner.exportInvoice(failed);
-  await owner.putCompany({ body: COMPANY });
-  await owner.exportInvoice(exported);
+  const idsFrom = (start: number, end?: number): Sql =>
+    sql`id = any(${drafts.slice(start, end).map(({ id }) => id)}::uuid[])`;
+  await services.db.all(sql`
+    update invoices
+    set sent_at = issued_at,
+        export_error = case when ${idsFrom(3, 4)} then ${REFUSALS.mail_unreachable[plan.language]} end,
+        exported_at = case when ${idsFrom(4)} then issued_at end
+    where ${idsFrom(2)}`);
 }

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { findChromium } from '@graat/backend/src/platform/printer.ts';
+import { attempt } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { addSampleCompany } from '../sample/company.ts';
 import { TEST_LOGINS, TEST_PASSWORD } from '../sample/logins.ts';
@@ -82,4 +84,6 @@ console.log(`\nGraat is running at ${address}${lan ? `, and for Expo Go at exp:/
 for (const [role, email] of Object.entries(TEST_LOGINS)) {
   console.log(`  ${role.padEnd(9)} ${email.padEnd(20)} ${TEST_PASSWORD}`);
 }
+const [noChromium] = attempt<string, Error>(() => findChromium(process.env.CHROMIUM_PATH));
+if (noChromium) console.warn(`\nInvoices cannot be printed: ${noChromium.message}`);
 console.log('\nMails and their codes appear here. Ctrl-C stops everything.');
