@@ -53,3 +53,14 @@ export async function hasWork({ db, caller }: Reading, locationId: string): Prom
     select from batches where ${there} union all select from clock_entries where ${there} limit 1`);
   return found !== undefined;
 }
+
+/** An invoice goes on naming a location or size after its batches have been credited and deleted. */
+export async function isOnInvoice(
+  { db, caller }: Reading,
+  named: { locationId: string } | { sizeId: string },
+): Promise<boolean> {
+  const found = await db.first(sql`
+    select from invoices where company_id = ${caller.companyId}
+      and work::jsonb || (document::jsonb -> 'lines') @> ${JSON.stringify([named])} limit 1`);
+  return found !== undefined;
+}

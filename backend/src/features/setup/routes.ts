@@ -5,6 +5,7 @@ import { clientView, locationView, sizeView, speciesView } from './queries.ts';
 import {
   addSpeciesWithSizes,
   deleteLocation,
+  deleteSize,
   saveClient,
   saveLocation,
   saveSize,
@@ -36,5 +37,5 @@ export const setupRoutes = {
   listSizes: lister(sizeView),
   getSize: reader(sizeView),
   putSize: putter(saveSize),
-  deleteSize: deleter(sizeView),
+  deleteSize: (visit, { id }) => write(visit, (writing) => deleteSize(writing, id)),
 } satisfies Partial<Routes>;

@@ -16,7 +16,7 @@ import { readRecord } from '../records/reads.ts';
 import type { RecordView } from '../records/view.ts';
 import { refreshViewpoints } from '../records/viewpoints.ts';
 import { deleteRecord, findLiving, storeRecord, type Writing } from '../records/writes.ts';
-import { clientView, hasWork, locationView, sizeView, speciesView } from './queries.ts';
+import { clientView, hasWork, isOnInvoice, locationView, sizeView, speciesView } from './queries.ts';
 
 export type Save<Input, Item> = (writing: Writing, id: string, input: Input) => Promise<Item>;
 
@@ -68,7 +68,13 @@ export const saveLocation: Save<LocationInput, Location> = async (writing, id, i
 
 export async function deleteLocation(writing: Writing, id: string): Promise<void> {
   await deleteRecord(writing, locationView, id);
+  if (await isOnInvoice(writing, { locationId: id })) throw new Refusal('in_use');
   await refreshViewpoints(writing.db, writing.caller.companyId, writing.rev);
+}
+
+export async function deleteSize(writing: Writing, id: string): Promise<void> {
+  await deleteRecord(writing, sizeView, id);
+  if (await isOnInvoice(writing, { sizeId: id })) throw new Refusal('in_use');
 }
 
 export async function addSpeciesWithSizes(

@@ -23,6 +23,15 @@ test('what is in use is archived rather than deleted, and still takes a queued b
   await expect(owner.put(`/sizes/${small.id}`, small)).rejects.toThrow('409 deleted');
 });
 
+test('an invoice keeps its location and size in use, also when its batch is gone', async () => {
+  const { owner, hall, large, rate, addBatch, addInvoice, finalize } = await codCompany(server);
+  const batch = await addBatch();
+  await finalize(await owner.add('/invoices', { correctsInvoiceId: (await addInvoice()).id }));
+  await Promise.all([owner.delete(`/batches/${batch.id}`), owner.delete(`/rates/${rate.id}`)]);
+  await expect(owner.delete(`/locations/${hall.id}`)).rejects.toThrow('409 in_use');
+  await expect(owner.delete(`/sizes/${large.id}`)).rejects.toThrow('409 in_use');
+});
+
 test('a location with work keeps its client, and a size its species', async () => {
   const { owner, hall, otherHall, large, addHours } = await codCompany(server);
   const [{ id: clientId }, { id: speciesId }] = [
