@@ -96,7 +96,7 @@ export function CardList<Item extends { id: string }>({
       ListEmptyComponent={empty}
       refreshControl={usePullToRefresh(onRefresh)}
       onEndReached={onEndReached}
-      initialNumToRender={14}
+      initialNumToRender={10}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow p-4"
