@@ -139,19 +139,24 @@ test.describe('around midnight', () => {
   });
 });
 
-test('a worker needs only a name, and is then on the crew clock', async ({ company, newPhone }) => {
+test('a worker needs only a name, and is then found among many', async ({ company, newPhone }) => {
+  await Promise.all(range(20).map(() => company.addMember()));
   const phone = await newPhone(company.owner);
   await phone.tab('Setup');
   await phone.tab('Employees');
   await phone.tap('Add employee');
-  await phone.fill({ Name: 'Radu' });
+  await phone.fill({ Name: 'Răzvan' });
   await phone.tap('Save');
+  await phone.fill({ 'Search by name': ' RAZ' });
+  await phone.sees('Răzvan');
+  await phone.lacks('Anna Kowalska');
   await phone.tab('Hours');
   await phone.tap('Clock crew in');
-  await phone.tick('Radu');
+  await phone.fill({ 'Search by name': 'razvan' });
+  await phone.tick('Răzvan');
   await phone.open('Clock in 1');
   await expect.poll(() => entries(company)).toMatchObject([{ end: null }]);
   expect((await company.owner.get('/members')).items).toContainEqual(
-    expect.objectContaining({ name: 'Radu', hourlyCost: 0, email: null }),
+    expect.objectContaining({ name: 'Răzvan', hourlyCost: 0, email: null }),
   );
 });

@@ -33,10 +33,11 @@ function misfits() {
   return found;
 }
 
+/** As a phone does it, where the weight fields are large already and keep their size. */
 function enlargedText(scale) {
   const rules = Object.entries(textSizes).map(
     ([name, [size, line]]) =>
-      `.text-${name} { font-size: ${size * scale}px !important; line-height: ${line * scale}px !important }`,
+      `.text-${name}:not(input.text-display) { font-size: ${size * scale}px !important; line-height: ${line * scale}px !important }`,
   );
   return rules.join('\n');
 }

@@ -1,3 +1,6 @@
+import { addSampleCompany } from '@graat/dev/sample/company.ts';
+import { TEST_LOGINS, TEST_PASSWORD } from '@graat/dev/sample/logins.ts';
+import { LARGE } from '@graat/dev/sample/plans.ts';
 import { test } from '../support/sample.ts';
 
 test('the dashboard', async ({ sample }) => {
@@ -123,4 +126,17 @@ test('long names and large amounts', async ({ company, newPhone }) => {
   await shoot('long-4-draft', t('invoices.lines'));
   await tap(t('invoices.finalize'));
   await shoot('long-5-confirm');
+});
+
+test('two hundred workers', async ({ server, newPhone, language }) => {
+  await addSampleCompany(server, { ...LARGE, language, days: 7 });
+  const { t, tap, tab, shoot } = await newPhone({ email: TEST_LOGINS.owner }, TEST_PASSWORD);
+  await tab(t('common.tabs.Dashboard'));
+  await shoot('many-1-dashboard', t('dashboard.employees'));
+  await tab(t('common.tabs.Setup'));
+  await tab(t('setup.members.tab'));
+  await shoot('many-2-employees');
+  await tab(t('common.tabs.Hours'));
+  await tap(t('hours.moves.out.open'));
+  await shoot('many-3-crew');
 });

@@ -24,6 +24,8 @@ interface Props extends Tappable {
   /** Ignores taps for now, without looking different. */
   inert?: boolean;
   large?: boolean;
+  /** As tall as its neighbour in a pair. */
+  fills?: boolean;
 }
 
 export function Button({
@@ -35,6 +37,7 @@ export function Button({
   disabled = false,
   inert = false,
   large,
+  fills,
 }: Props): ReactElement {
   const { box, tone } = KINDS[disabled ? 'disabled' : kind];
   return (
@@ -43,7 +46,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || inert}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 py-1 ${large ? 'min-h-20' : 'min-h-14'} ${box}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 py-1 ${large ? 'min-h-20' : 'min-h-14'} ${fills ? 'grow' : ''} ${box}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

@@ -16,7 +16,7 @@ export * from './Text.tsx';
 export * from './fields/DateField.tsx';
 export * from './fields/FieldFrame.tsx';
 export * from './fields/PickerField.tsx';
-export * from './fields/SearchField.tsx';
+export * from './fields/useSearch.tsx';
 export * from './fields/TextField.tsx';
 export * from './forms/DeleteButton.tsx';
 export * from './forms/FormFields.tsx';

@@ -27,7 +27,8 @@ export function DateField({
   const words = useWords();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const shown = value && (nearDayName(words, value, today) ?? words.format.date(value));
+  const spell = value.slice(0, 4) === today.slice(0, 4) ? words.format.shortDay : words.format.date;
+  const shown = value && (nearDayName(words, value, today) ?? spell(value));
   const date = value || today;
   return (
     <FieldFrame error={error} hint={hint}>

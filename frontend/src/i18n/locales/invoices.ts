@@ -78,7 +78,7 @@ export const nl: typeof en = {
     draft: 'Concept',
     final: 'Definitief',
     sent: 'Verstuurd',
-    exported: 'Naar boekhouding',
+    exported: 'Geëxporteerd',
     export_failed: 'Export mislukt',
   },
   chooseClient: 'Kies een klant',

@@ -1,20 +1,10 @@
 import type { Dashboard } from '@graat/domain';
 import { orderBy } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  Card,
-  CardTitle,
-  Folded,
-  Footnote,
-  Row,
-  SearchField,
-  matchesSearch,
-} from '../../../components/index.ts';
+import { Card, CardTitle, Folded, Footnote, Row, useSearch } from '../../../components/index.ts';
 import { dotted, useWords } from '../../../i18n/useWords.ts';
 import { useSetup } from '../../setup/hooks/useSetup.ts';
-
-const SEARCH_FROM = 20;
 
 /** Kilograms per hour, for each employee or each location. */
 export function ProductivityCard({
@@ -26,7 +16,7 @@ export function ProductivityCard({
 }): ReactElement | null {
   const { t, format } = useWords();
   const { nameOf } = useSetup();
-  const [search, setSearch] = useState('');
+  const search = useSearch(figures[of].length);
   const rows = figures[of].map((row) =>
     'memberId' in row
       ? { ...row, id: row.memberId, name: nameOf('members', row.memberId) }
@@ -34,18 +24,14 @@ export function ProductivityCard({
   );
   if (rows.length === 0) return null;
   const shown = orderBy(
-    rows.filter(({ name }) => matchesSearch(name, search)),
+    rows.filter(({ name }) => search.matches(name)),
     [({ kgPerHour }) => kgPerHour ?? -1, 'name'],
     ['desc', 'asc'],
   );
   return (
     <Card rows>
       <CardTitle title={t(`dashboard.${of}`)} />
-      {(rows.length >= SEARCH_FROM || search !== '') && (
-        <View className="pb-3">
-          <SearchField value={search} onChange={setSearch} />
-        </View>
-      )}
+      {search.field && <View className="pb-3">{search.field}</View>}
       <Folded items={shown}>
         {({ id, name, netKg, hours, kgPerHour }) => (
           <Row

@@ -1,20 +1,10 @@
 import { difference, union, xor } from 'es-toolkit';
-import { memo, useState, type ReactElement } from 'react';
-import {
-  CardList,
-  CardTitle,
-  EmptyState,
-  LinkButton,
-  Row,
-  SearchField,
-  matchesSearch,
-} from '../../../components/index.ts';
+import { memo, type ReactElement } from 'react';
+import { CardList, CardTitle, EmptyState, LinkButton, Row, useSearch } from '../../../components/index.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import type { CrewMove } from '../../../navigation/routes.ts';
 import { useSetup } from '../../setup/hooks/useSetup.ts';
 import { candidatesFor, type CrewMember } from '../hooks/useCrew.ts';
-
-const SEARCH_FROM = 20;
 
 interface Props {
   crew: CrewMember[];
@@ -27,7 +17,7 @@ interface Props {
 export const CrewList = memo(function CrewList({ crew, move, tickedIds, onTick }: Props): ReactElement {
   const { t, format } = useWords();
   const { nameOf } = useSetup();
-  const [search, setSearch] = useState('');
+  const search = useSearch(crew.length);
   const [likely, others] = candidatesFor(move, crew);
 
   function titleOver(members: CrewMember[], title: string): ReactElement {
@@ -57,9 +47,9 @@ export const CrewList = memo(function CrewList({ crew, move, tickedIds, onTick }
   ];
   return (
     <CardList
-      header={crew.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
+      header={search.field}
       sections={groups.map(({ key, title, members }) => {
-        const items = members.filter(({ name }) => matchesSearch(name, search));
+        const items = members.filter(({ name }) => search.matches(name));
         return { key, title: titleOver(items, title), items };
       })}
       renderRow={(member) => (

@@ -59,7 +59,9 @@ export function BatchFormScreen({ route: { params } }: ScreenProps<'BatchForm'>)
     netField.current?.focus();
   }
 
-  const save = <Button icon="checkmark" label={t('common.save')} onPress={() => form.save('close')} />;
+  const save = (
+    <Button fills={isNew} icon="checkmark" label={t('common.save')} onPress={() => form.save('close')} />
+  );
   const footer =
     active === 'note' ? (
       <Button kind="secondary" label={t('common.done')} onPress={backToNet} />

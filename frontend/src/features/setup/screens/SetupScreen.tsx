@@ -8,6 +8,7 @@ import {
   PickerField,
   Row,
   Screen,
+  useSearch,
   type IconName,
 } from '../../../components/index.ts';
 import { useWords } from '../../../i18n/useWords.ts';
@@ -46,6 +47,12 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
   const isEmpty = setup[tab].length === (tab === 'members' ? 1 : 0);
   const showsProgress = (stepsLeft.length > 0 || awaitsFirstBatch) && tab !== 'members';
   const showsClient = tab === 'rates' && !isEmpty;
+  const search = useSearch(tab === 'members' ? setup.members.length : 0);
+  const sections = useSetupSections(tab, clientId).map((section) => ({
+    ...section,
+    items: section.items.filter(({ title }) => search.matches(title)),
+  }));
+
   const missing = TABS[tab].needs.find((step) => stepsLeft.includes(step));
   const adding = missing ?? tab;
   const add = (
@@ -85,8 +92,9 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
       <CardList
         key={tab}
         header={
-          (showsProgress || showsClient) && (
+          (showsProgress || showsClient || search.field) && (
             <>
+              {search.field}
               {showsProgress && <ProgressCard />}
               {showsClient && (
                 <PickerField
@@ -99,9 +107,9 @@ export function SetupScreen({ route, navigation }: TabProps<'Setup'>): ReactElem
             </>
           )
         }
-        sections={useSetupSections(tab, clientId)}
+        sections={sections}
         renderRow={(row, first) => <Row {...row} first={first} />}
-        empty={prompt}
+        empty={search.field ? undefined : prompt}
         footer={isEmpty ? tab === 'members' && prompt : pickCommon}
         onRefresh={useSync().run}
       />
