@@ -56,12 +56,14 @@ export function Chips<Value extends string>({ label, options, value, onChange }:
   );
 }
 
+/** It fills its line, unless it is `compact`. */
 export function Segmented<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: Props<Value>): ReactElement {
+  compact,
+}: Props<Value> & { compact?: boolean }): ReactElement {
   return (
     <View role="tablist" aria-label={label} className="flex-row rounded-button bg-hairline">
       {options.map((option) => {
@@ -72,7 +74,7 @@ export function Segmented<Value extends string>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 grow items-center justify-center rounded-button border-[3px] border-hairline px-2.5 active:opacity-70 ${chosen ? 'bg-primary' : 'bg-hairline'}`}
+            className={`min-h-11 ${compact ? '' : 'grow'} items-center justify-center rounded-button border-[3px] border-hairline px-2.5 active:opacity-70 ${chosen ? 'bg-primary' : 'bg-hairline'}`}
           >
             <Text variant="labelStrong" tone={chosen ? 'card' : 'muted-strong'}>
               {option.label}

@@ -50,7 +50,7 @@ export function PeriodStepper({ unit, period, onChange, children }: Props & { un
   const isRecent = Math.abs(daysBetween(period.from, today)) < 180;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2">
-      <View className="-ml-2 max-w-full grow flex-row items-center">
+      <View className="-ml-2 max-w-full grow flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"
           label={t('common.previous')}
@@ -59,7 +59,7 @@ export function PeriodStepper({ unit, period, onChange, children }: Props & { un
         <Pressable
           role="button"
           onPress={() => setPicking(true)}
-          className="min-h-11 shrink grow justify-center active:opacity-60"
+          className="min-h-11 min-w-16 shrink justify-center active:opacity-60"
         >
           <Text variant="strong" className="text-center">
             {title}

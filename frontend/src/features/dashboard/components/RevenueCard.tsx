@@ -76,6 +76,7 @@ export function RevenueCard(props: FiguresProps): ReactElement {
       <View className="py-2">
         <CardTitle title={t('dashboard.revenue')}>
           <Segmented
+            compact
             label={t('dashboard.revenue')}
             options={views.map((value) => ({ value, label: t(`dashboard.per.${value}`) }))}
             value={view}
