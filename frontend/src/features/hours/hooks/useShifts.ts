@@ -1,4 +1,4 @@
-import { addDays, isFlagged, isWithin, type Period } from '@graat/domain';
+import { addDays, isFlagged, isWithin, workDate, type IsoDate, type Period } from '@graat/domain';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useNow, useTimeZone } from '../../../hooks/useClock.ts';
@@ -20,6 +20,12 @@ export function useShifts(): ShownShift[] {
 
 export function useOwnShifts(): ShownShift[] {
   return useAppSelector(selectOwnShifts);
+}
+
+/** The date that the member is working on. */
+export function useWorkDate(): IsoDate {
+  const open = useOwnShifts().find(({ end }) => end === null);
+  return workDate(open, useNow(), useTimeZone());
 }
 
 function useServerShifts(query: (Partial<ShiftFilter> & { flagged?: 'true' }) | null): RemoteShifts {

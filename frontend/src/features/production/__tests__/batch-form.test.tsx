@@ -38,3 +38,14 @@ test('when storing fails, the form says so and keeps the weight', async () => {
   await tap('Save');
   expect(screen.getByRole('button', { name: /Cod · Large/ })).toHaveTextContent(/€8.40/);
 });
+
+test('a form that stays open overnight records on the new day', async () => {
+  const { owner } = await openApp('leader');
+  await tap('Add production', '7', 'Save and next');
+  jest.setSystemTime(Date.parse('2026-03-26T05:00:00Z'));
+  await tap('8', 'Save');
+  expect((await owner.listBatches({ query: {} })).items).toMatchObject([
+    { netKg: 7, date: '2026-03-25' },
+    { netKg: 8, date: '2026-03-26' },
+  ]);
+});

@@ -20,6 +20,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard.ts';
 import { useRuntime } from '../../../hooks/useRuntime.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import type { StackParams } from '../../../navigation/routes.ts';
+import { useWorkDate } from '../../hours/hooks/useShifts.ts';
 import { useSetup } from '../../setup/hooks/useSetup.ts';
 import { useSync } from '../../sync/hooks/useSync.ts';
 import { rateOf } from '../store/selectors.ts';
@@ -56,7 +57,10 @@ export function useBatchForm({ editing, values: given, replacing }: StackParams[
   const sync = useSync();
   const action = useAction();
   const start = useBatchStart(given);
-  const [values, setValues] = useState(start.values);
+  const [entered, setValues] = useState(start.values);
+  const workDate = useWorkDate();
+  // Until a date is picked it follows the day, because the form may stay open overnight.
+  const values = { ...entered, date: entered.date || workDate };
   const [tried, setTried] = useState(false);
   // From a save until the next key there is nothing to save, so that a double tap saves once.
   const settled = useRef(false);

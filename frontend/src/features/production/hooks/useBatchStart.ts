@@ -1,7 +1,6 @@
-import { workDate, type BatchInput, type Size } from '@graat/domain';
+import type { BatchInput, Size } from '@graat/domain';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
-import { useTimeZone } from '../../../hooks/useClock.ts';
 import { useRuntime } from '../../../hooks/useRuntime.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { selectOwnShifts } from '../../hours/store/selectors.ts';
@@ -15,9 +14,8 @@ const MOST_CHIPS = 8;
 
 /** What the form opens with: the given values, or else the last location, species and size; and the recent products. */
 export function useBatchStart(given: Partial<BatchInput> = {}): { values: BatchValues; recent: Size[] } {
-  const { store, now } = useRuntime();
+  const { store } = useRuntime();
   const { format } = useWords();
-  const timeZone = useTimeZone();
   return useState(() => {
     const state = store.getState();
     const { byId, locations, sizes, species } = selectSetup(state);
@@ -38,7 +36,7 @@ export function useBatchStart(given: Partial<BatchInput> = {}): { values: BatchV
       .slice(0, MOST_CHIPS);
     const sizeId = given.sizeId ?? preselect(optionsOf(sizes.filter(usable)), recent[0]?.id);
     const values = {
-      date: given.date ?? workDate(shift, now(), timeZone),
+      date: given.date ?? '',
       locationId,
       speciesId: byId.sizes[sizeId]?.speciesId ?? preselect(optionsOf(species)),
       sizeId,

@@ -3,7 +3,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useNow, useToday } from '../../../hooks/useClock.ts';
 import { useAppSelector } from '../../../hooks/useRuntime.ts';
-import { useOwnShifts } from '../../hours/hooks/useShifts.ts';
+import { useOwnShifts, useWorkDate } from '../../hours/hooks/useShifts.ts';
 import { selectShiftsByLocation, type ShownShift } from '../../hours/store/selectors.ts';
 import { useBatches } from '../../production/hooks/useBatches.ts';
 import type { ShownBatch } from '../../production/store/selectors.ts';
@@ -36,7 +36,7 @@ export function useFloors(): Floor[] {
   const today = useToday();
   const homeId = useHomeLocationId();
   const shiftsAt = useAppSelector(selectShiftsByLocation);
-  const ownDate = useOwnShifts().find((shift) => isRunning(shift, now))?.date ?? today;
+  const ownDate = useWorkDate();
   return useMemo(() => {
     const batchesAt = groupBy(batches, ({ locationId }) => locationId);
     const floors = locations.flatMap((location) => {
