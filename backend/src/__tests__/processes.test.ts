@@ -7,13 +7,16 @@ import { startMailCatcher } from '@graat/dev/stand-ins/mail-catcher.ts';
 import { PASSWORD, actor, codCompany } from '@graat/dev/test/index.ts';
 import { range } from 'es-toolkit';
 import pg from 'pg';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 // These run the production entry point, as separate processes that start together on an empty database.
-const [database, mail] = [await createTemporaryDatabase(), await startMailCatcher()];
-const pair = await Promise.all(range(2).map(() => startServerProcess(database.url, mail.url)));
-const admin = new pg.Client(database.url);
-await admin.connect();
+let database, mail, pair, admin;
+beforeAll(async () => {
+  [database, mail] = await Promise.all([createTemporaryDatabase(), startMailCatcher()]);
+  pair = await Promise.all(range(2).map(() => startServerProcess(database.url, mail.url)));
+  admin = new pg.Client(database.url);
+  await admin.connect();
+});
 afterAll(async () => {
   await Promise.all([...pair.map((server) => server.stop()), admin.end(), mail.close()]);
   await database.drop();
