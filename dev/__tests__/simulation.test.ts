@@ -9,7 +9,7 @@ test.each([1, 2])(
     const server = await startTestServer();
     onTestFinished(server.close);
     const some = expect.any(Number);
-    expect(await simulate(server, 400, seed)).toEqual({
+    expect(await simulate(server, 700, seed)).toEqual({
       fates: { stored: some, superseded: some, failed: some },
       phonesThatDisagree: 0,
     });
