@@ -1,4 +1,3 @@
-import { difference, union, xor } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { CardList, CardTitle, EmptyState, LinkButton, Row, useSearch } from '../../../components/index.ts';
 import { useWords } from '../../../i18n/useWords.ts';
@@ -9,25 +8,24 @@ import { candidatesFor, type CrewMember } from '../hooks/useCrew.ts';
 interface Props {
   crew: CrewMember[];
   move: CrewMove;
-  tickedIds: string[];
-  onTick(ids: string[]): void;
+  ticked: CrewMember[];
+  onChoose(members: CrewMember[], tick: boolean): void;
 }
 
 /** Those to whom a move applies, to tick. */
-export const CrewList = memo(function CrewList({ crew, move, tickedIds, onTick }: Props): ReactElement {
+export const CrewList = memo(function CrewList({ crew, move, ticked, onChoose }: Props): ReactElement {
   const { t, format } = useWords();
   const { nameOf } = useSetup();
   const search = useSearch(crew.length);
   const [likely, others] = candidatesFor(move, crew);
 
   function titleOver(members: CrewMember[], title: string): ReactElement {
-    const ids = members.map(({ id }) => id);
-    const all = difference(ids, tickedIds).length === 0;
+    const all = members.every((member) => ticked.includes(member));
     return (
       <CardTitle title={title}>
         <LinkButton
           label={t(all ? 'common.tickNone' : 'common.tickAll')}
-          onPress={() => onTick((all ? difference : union)(tickedIds, ids))}
+          onPress={() => onChoose(members, !all)}
         />
       </CardTitle>
     );
@@ -56,8 +54,8 @@ export const CrewList = memo(function CrewList({ crew, move, tickedIds, onTick }
         <Row
           title={member.name}
           detail={statusOf(member)}
-          checked={tickedIds.includes(member.id)}
-          onPress={() => onTick(xor(tickedIds, [member.id]))}
+          checked={ticked.includes(member)}
+          onPress={() => onChoose([member], !ticked.includes(member))}
         />
       )}
       empty={<EmptyState icon="people-outline" title={t('hours.nobody')} message={t('hours.nobodyDetail')} />}

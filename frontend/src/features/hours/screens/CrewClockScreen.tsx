@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Chips, FailureNotice, Screen, useFeedback } from '../../../components/index.ts';
 import { useAction } from '../../../hooks/useAction.ts';
@@ -22,17 +22,22 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
   const closing = !!confirmed && !action.failure;
   const crew = closing ? confirmed : current;
 
-  const [chosenIds, setChosenIds] = useState<string[]>();
-  const likelyIds = useMemo(() => candidatesFor(move, crew)[0].map(({ id }) => id), [move, crew]);
-  const tickedIds = chosenIds ?? likelyIds;
-  const ticked = candidatesFor(move, crew)
-    .flat()
-    .filter(({ id }) => tickedIds.includes(id));
+  // Only what the leader has changed is kept, so that the other ticks follow what syncs meanwhile.
+  const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({});
+  const choose = useCallback(
+    (members: CrewMember[], tick: boolean) =>
+      setChoices((made) => ({ ...made, ...Object.fromEntries(members.map(({ id }) => [id, tick])) })),
+    [],
+  );
+  const ticked = useMemo(() => {
+    const [likely, others] = candidatesFor(move, crew);
+    return [...likely.filter(({ id }) => choices[id] ?? true), ...others.filter(({ id }) => choices[id])];
+  }, [move, crew, choices]);
   const count = ticked.length;
   const moves = MOVES.filter((option) => option === move || candidatesFor(option, crew).flat().length > 0);
 
   function switchTo(chosen: CrewMove): void {
-    setChosenIds(undefined);
+    setChoices({});
     navigation.setParams({ move: chosen });
   }
 
@@ -68,7 +73,7 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
           />
         </View>
       )}
-      <CrewList crew={crew} move={move} tickedIds={tickedIds} onTick={setChosenIds} />
+      <CrewList crew={crew} move={move} ticked={ticked} onChoose={choose} />
     </Screen>
   );
 }
