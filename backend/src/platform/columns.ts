@@ -36,3 +36,8 @@ export function allOf(...conditions: (Sql | '' | false | null | undefined)[]): S
     ' and ',
   );
 }
+
+/** A query's rows as one JSON array. */
+export function jsonRows(rows: Sql): Sql {
+  return sql`(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
+}

@@ -27,7 +27,7 @@ pg.types.setTypeParser(builtins.INT8, Number);
 // As psql does. pg itself only looks at $USER, which services and containers often lack.
 pg.defaults.user ??= userInfo().username;
 
-/** Compiling a report, or starting workers for it, costs more than it saves. Its sort should stay in memory. */
+/** Compiling a report, or starting workers for it, costs more than it saves. Its groups should stay in memory. */
 const SESSION_SETTINGS =
   '-c jit=off -c max_parallel_workers_per_gather=0 -c work_mem=64MB -c idle_in_transaction_session_timeout=30s';
 

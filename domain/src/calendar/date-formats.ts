@@ -1,5 +1,5 @@
 import { LOCALES, type Language } from '../language.ts';
-import type { IsoDate, Period } from './dates.ts';
+import { yearOf, type IsoDate, type Period } from './dates.ts';
 
 type Format = (date: IsoDate) => string;
 
@@ -38,7 +38,7 @@ function make(language: Language): DateFormats {
     (last: Format) =>
     ({ from, to }: Period): string => {
       if (from === to) return last(to);
-      if (from.slice(0, 4) !== to.slice(0, 4)) return `${last(from)} – ${last(to)}`;
+      if (yearOf(from) !== yearOf(to)) return `${last(from)} – ${last(to)}`;
       return `${from.slice(0, 7) === to.slice(0, 7) ? dayOnly(from) : shortDate(from)} – ${last(to)}`;
     };
   return {

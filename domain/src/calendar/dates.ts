@@ -43,6 +43,10 @@ export function periodAround(date: IsoDate, unit: 'day' | 'week' | 'month' | 'qu
   return { from: isoDateOf(day(date).startOf(unit)), to: isoDateOf(day(date).endOf(unit)) };
 }
 
+export function yearOf(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function isoWeekOf(date: IsoDate): { year: number; week: number } {
   const { weekYear, weekNumber } = day(date);
   return { year: weekYear, week: weekNumber };

@@ -1,4 +1,4 @@
-import { companyInput, dateIn, type CompanyDetails, type CompanyInput } from '@graat/domain';
+import { companyInput, dateIn, yearOf, type CompanyDetails, type CompanyInput } from '@graat/domain';
 import { without } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { assigned, inserted, selected } from '../../platform/columns.ts';
@@ -9,7 +9,7 @@ const COLUMNS = selected(['id', ...without(Object.keys(companyInput.shape), 'nex
 export const FIRST_REV = 1;
 
 export function yearIn(now: number, timeZone: string): number {
-  return Number(dateIn(now, timeZone).slice(0, 4));
+  return yearOf(dateIn(now, timeZone));
 }
 
 export function readCompany({

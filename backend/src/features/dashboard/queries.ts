@@ -1,6 +1,6 @@
 import { instantOf, type Dashboard, type DashboardQuery } from '@graat/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import { allOf } from '../../platform/columns.ts';
+import { allOf, jsonRows } from '../../platform/columns.ts';
 import type { Reading } from '../../platform/context.ts';
 import { LONGEST_SHIFT, flaggedAt } from '../clocking/queries.ts';
 import { atOwnLocations, workFilter } from '../records/view.ts';
@@ -50,8 +50,6 @@ function costedEntries(scope: Sql, now: number, standardCost: number | null): Sq
         join hourly_costs c on c.member_id = entry.member_id and date >= valid_from and date < valid_until`
     : sql`select entry.*, ${standardCost}::float8 as hourly_cost from (${entries}) entry`;
 }
-
-const list = (rows: Sql): Sql => sql`(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
 
 /** For each id, the sum of its parts, and what those get at each location-day's amount per unit. */
 function sharedOut(ids: Sql, parts: Sql, perUnit: Sql): Sql {
@@ -114,8 +112,8 @@ export function readSums(
         from (${costedEntries(scope, now, standardCost)}) entry group by 1, 2
       ) labour using (date, location_id)
     )
-    select ${list(dates)} as dates, ${list(locations)} as locations,
-           ${list(products)} as products, ${list(members)} as members,
+    select ${jsonRows(dates)} as dates, ${jsonRows(locations)} as locations,
+           ${jsonRows(products)} as products, ${jsonRows(members)} as members,
            array(select distinct unnest(costless_ids) from days) as "memberIdsWithoutCost",
            (select coalesce(sum(flagged), 0) from days) as "flaggedEntries",
            ${gap(sql`hours`, sql`kg`)} as "hoursWithoutProduction", ${gap(sql`kg`, sql`hours`)} as "kgWithoutHours"`);

@@ -11,7 +11,7 @@ import {
 } from '@graat/domain';
 import { pick } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
-import { selected } from '../../platform/columns.ts';
+import { jsonRows, selected } from '../../platform/columns.ts';
 import { everyRow, type RecordView } from '../records/view.ts';
 
 export type Frozen = Omit<InvoiceDocument, 'work'>;
@@ -53,17 +53,14 @@ export const INVOICE_STATUS = sql`case
 
 /** As JSON, the kilograms of some batches for each size and price, with today's names. */
 export function kgPerLine(batches: Sql): Sql {
-  return sql`(
-    select coalesce(json_agg(line), '[]') from (
-      select kg.*, species.name as "speciesName", sizes.label as "sizeLabel", sizes.sort_order as "sortOrder"
-      from (
-        select species_id as "speciesId", size_id as "sizeId", rate_applied as "pricePerKg", sum(net_kg) as "netKg"
-        from batches where ${batches} group by 1, 2, 3
-      ) kg
-      join species on species.id = kg."speciesId"
-      join sizes on sizes.id = kg."sizeId"
-    ) line
-  )`;
+  return jsonRows(sql`
+    select kg.*, species.name as "speciesName", sizes.label as "sizeLabel", sizes.sort_order as "sortOrder"
+    from (
+      select species_id as "speciesId", size_id as "sizeId", rate_applied as "pricePerKg", sum(net_kg) as "netKg"
+      from batches where ${batches} group by 1, 2, 3
+    ) kg
+    join species on species.id = kg."speciesId"
+    join sizes on sizes.id = kg."sizeId"`);
 }
 
 const COLUMNS = sql`${selected(STORED)}, ${INVOICE_STATUS} as status, document,

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@graat/domain';
+import { yearOf, type IsoDate } from '@graat/domain';
 import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useToday } from '../../hooks/useClock.ts';
@@ -27,7 +27,7 @@ export function DateField({
   const words = useWords();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const spell = value.slice(0, 4) === today.slice(0, 4) ? words.format.shortDay : words.format.date;
+  const spell = yearOf(value) === yearOf(today) ? words.format.shortDay : words.format.date;
   const shown = value && (nearDayName(words, value, today) ?? spell(value));
   const date = value || today;
   return (

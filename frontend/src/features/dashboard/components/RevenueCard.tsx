@@ -1,4 +1,4 @@
-import { daysBetween, isWithin, isoWeekOf, type IsoDate } from '@graat/domain';
+import { daysBetween, isWithin, yearOf, isoWeekOf, type IsoDate } from '@graat/domain';
 import { orderBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,6 @@ function OverTime({ figures, query, grain }: FiguresProps & { grain: Grain }): R
   const { t, format } = useWords();
   const today = useToday();
   const navigate = useNavigate();
-  const yearOf = (date: IsoDate): string => date.slice(0, 4);
   const labels: Record<Grain, (from: IsoDate) => string> = {
     day: (from) =>
       daysBetween(query.from, query.to) < 7
@@ -24,7 +23,7 @@ function OverTime({ figures, query, grain }: FiguresProps & { grain: Grain }): R
     month: (from) => `${format.month(from)}\n${yearOf(from)}`,
     quarter: (from) =>
       `${t('dashboard.shortQuarter', { quarter: Math.ceil(Number(from.slice(5, 7)) / 3) })}\n${yearOf(from)}`,
-    year: yearOf,
+    year: (from) => String(yearOf(from)),
   };
   const bars = revenuePer(grain, query, figures.revenueByDay).map(({ revenue, ...part }) => ({
     key: part.from,

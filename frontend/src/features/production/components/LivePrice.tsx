@@ -1,4 +1,4 @@
-import { may } from '@graat/domain';
+import { may, yearOf } from '@graat/domain';
 import type { ReactElement } from 'react';
 import { Notice, Outcome, Text } from '../../../components/index.ts';
 import { dotted, useWords } from '../../../i18n/useWords.ts';
@@ -38,7 +38,7 @@ export function LivePrice({ form: { values, rate, pricing } }: { form: BatchForm
       />
     );
   }
-  const sameYear = rate.validFrom.slice(0, 4) === date.slice(0, 4);
+  const sameYear = yearOf(rate.validFrom) === yearOf(date);
   const since = t('production.rateFrom', {
     date: (sameYear ? format.shortDate : format.date)(rate.validFrom),
   });

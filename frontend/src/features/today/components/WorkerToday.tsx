@@ -12,20 +12,21 @@ import {
   Tiles,
   type Bar,
 } from '../../../components/index.ts';
-import { useNow, useToday } from '../../../hooks/useClock.ts';
+import { useNow } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { useNavigate } from '../../../navigation/routes.ts';
 import { ForgottenClockOut } from '../../hours/components/ForgottenClockOut.tsx';
 import { ShiftRow } from '../../hours/components/ShiftRow.tsx';
 import { useOwnClock } from '../../hours/hooks/useOwnClock.ts';
-import { useOwnShifts } from '../../hours/hooks/useShifts.ts';
+import { useOwnShifts, useWorkDate } from '../../hours/hooks/useShifts.ts';
 import { NoLocations } from '../../setup/components/NoLocations.tsx';
 import { useSync } from '../../sync/hooks/useSync.ts';
 import { PunchButton, RunningShift } from './ClockCard.tsx';
 import { TodayFrame } from './TodayFrame.tsx';
 
-function OwnWeek({ workDate }: { workDate: string }): ReactElement {
+function OwnWeek(): ReactElement {
   const { t, format } = useWords();
+  const workDate = useWorkDate();
   const now = useNow();
   const navigate = useNavigate();
   const week = periodAround(workDate, 'week');
@@ -71,7 +72,6 @@ function OwnWeek({ workDate }: { workDate: string }): ReactElement {
 export function WorkerToday(): ReactElement {
   const { t } = useWords();
   const clock = useOwnClock();
-  const today = useToday();
   const sync = useSync();
   const { running, forgotten, location } = clock;
   const canPunch = !forgotten && (!!running || location.options.length > 0);
@@ -98,7 +98,7 @@ export function WorkerToday(): ReactElement {
             <PickerField {...location} />
           </Card>
         )}
-        {canPunch || forgotten ? <OwnWeek workDate={running?.date ?? today} /> : <NoLocations />}
+        {canPunch || forgotten ? <OwnWeek /> : <NoLocations />}
       </Page>
     </TodayFrame>
   );
