@@ -1,5 +1,5 @@
 import type { EndpointName, Endpoints, ReplyOf, RequestOf } from '@graat/domain';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { takeWhile } from 'es-toolkit';
 import { useCallback, useEffect } from 'react';
@@ -43,7 +43,7 @@ export function useRemote<Name extends EndpointName>(
   const { memorize } = useSync();
   const call = request === null ? skipToken : ({ name, request } as RemoteCall);
   const { currentData, error, refetch, isUninitialized, fulfilledTimeStamp } = remote.useReadQuery(call, {
-    pollingInterval: useIsFocused() ? pollMs : 0,
+    pollingInterval: pollMs,
     refetchOnMountOrArgChange: true,
   });
   useFreshness(refetch, !isUninitialized);

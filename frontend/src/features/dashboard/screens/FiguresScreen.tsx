@@ -1,4 +1,5 @@
 import { periodAround, type Period } from '@graat/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
   Awaiting,
@@ -62,7 +63,7 @@ export function FiguresScreen(): ReactElement {
   const [chosen, setPeriod] = useState<Period>();
   const [clientId, setClientId] = useState('');
   const query = { ...(chosen ?? periodAround(today, 'week')), clientId: clientId || undefined };
-  const read = useRemote('getDashboard', { query }, { pollMs: REFRESH_MS, keep: true });
+  const read = useRemote('getDashboard', { query }, { pollMs: useIsFocused() ? REFRESH_MS : 0, keep: true });
   const updated = read.data && !read.failure && (
     <Text variant="label" tone="tint" className="pr-2">
       {t('dashboard.updated', { time: format.time(read.data.generatedAt) })}

@@ -1,4 +1,5 @@
 import { addDays, isFlagged, isWithin, workDate, type IsoDate, type Period } from '@graat/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useNow, useTimeZone } from '../../../hooks/useClock.ts';
@@ -57,6 +58,9 @@ export function useShiftsIn(filter: ShiftFilter): RemoteShifts {
   return { ...read, data };
 }
 
+/** A closed entry's flag does not depend on the time, so each of the thousands is judged once. */
+const isClosedFlagged = weakMapMemoize((shift: ShownShift) => isFlagged(shift, 0));
+
 /** The flagged entries of any day at the member's own locations, newest first. */
 export function useFlaggedShifts(): Remote<ShownShift[]> & { data: ShownShift[] } {
   const recent = useShifts();
@@ -65,7 +69,8 @@ export function useFlaggedShifts(): Remote<ShownShift[]> & { data: ShownShift[] 
   const { data: older, ...remote } = useServerShifts({ flagged: 'true', to: addDays(useRecentFrom(), -1) });
   const data = useMemo(() => {
     const flagged = [...(older ?? []), ...recent].filter(
-      (shift) => shift.locationId in byId.locations && isFlagged(shift, now),
+      (shift) =>
+        shift.locationId in byId.locations && (shift.end ? isClosedFlagged(shift) : isFlagged(shift, now)),
     );
     return uniqBy(flagged.reverse(), ({ id }) => id);
   }, [older, recent, now, byId]);

@@ -11,8 +11,8 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { attempt, groupBy, keyBy } from 'es-toolkit';
 import type { RootState } from '../../../store/store.ts';
-import { selectQueued, selectTable, selectTimeZone } from '../../sync/store/selectors.ts';
-import type { Queued, Write } from '../../sync/store/writes.ts';
+import { selectQueuedPart, selectTable, selectTimeZone } from '../../sync/store/selectors.ts';
+import { isBatchWrite, type Queued, type Write } from '../../sync/store/writes.ts';
 
 export type ShownShift = Shift & { unsynced?: boolean };
 type ClockWrite = Exclude<Write, { kind: 'putBatch' | 'deleteBatch' }>;
@@ -42,14 +42,13 @@ export function withQueuedShifts(
   myId: string,
   timeZone: string,
 ): ShownShift[] {
+  const storedOf = groupBy(stored, ({ memberId }) => memberId);
   const sheets = new Map<string, Timesheet>();
   const unsynced = new Set<string>();
   for (const { write, sent } of queue) {
-    if (write.kind === 'putBatch' || write.kind === 'deleteBatch') continue;
+    if (isBatchWrite(write)) continue;
     const { memberId } = 'body' in write ? write.body : write.was;
-    const sheet =
-      sheets.get(memberId) ??
-      timesheetOf(memberId, { shifts: stored.filter((shift) => shift.memberId === memberId) });
+    const sheet = sheets.get(memberId) ?? timesheetOf(memberId, { shifts: storedOf[memberId] ?? [] });
     sheets.set(memberId, sheet);
     // What the rules refuse here, the server will refuse too, and then it shows in the failed list.
     attempt(() => play(sheet, write, myId, timeZone));
@@ -67,7 +66,7 @@ const selectStored = createSelector([selectTable('clockEntries')], (entries) =>
 );
 
 export const selectShifts = createSelector(
-  [selectStored, selectQueued, selectMyId, selectTimeZone],
+  [selectStored, selectQueuedPart('clocking'), selectMyId, selectTimeZone],
   withQueuedShifts,
 );
 

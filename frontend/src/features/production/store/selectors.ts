@@ -1,7 +1,7 @@
 import { findRate, priceBatch, type Batch, type BatchInput, type Rate } from '@graat/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectSetup, type Setup } from '../../setup/store/selectors.ts';
-import { selectQueued, selectTable } from '../../sync/store/selectors.ts';
+import { selectQueuedPart, selectTable } from '../../sync/store/selectors.ts';
 import type { Queued } from '../../sync/store/writes.ts';
 
 export type ShownBatch = Omit<Batch, 'companyId' | 'createdBy'> & { unsynced?: boolean };
@@ -49,4 +49,7 @@ const selectStored = createSelector([selectTable('batches')], (batches) =>
   Object.values(batches).sort(newestFirst),
 );
 
-export const selectBatches = createSelector([selectStored, selectQueued, selectSetup], withQueuedBatches);
+export const selectBatches = createSelector(
+  [selectStored, selectQueuedPart('batches'), selectSetup],
+  withQueuedBatches,
+);

@@ -22,6 +22,10 @@ const write = z.discriminatedUnion('kind', [
 ]);
 export type Write = z.output<typeof write>;
 
+export function isBatchWrite(given: Write): given is Extract<Write, { kind: 'putBatch' | 'deleteBatch' }> {
+  return given.kind === 'putBatch' || given.kind === 'deleteBatch';
+}
+
 const queued = z.object({
   key: id,
   write,
