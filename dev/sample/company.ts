@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { DEFAULT_TIME_ZONE, HOUR_MS, MINUTE_MS, addDays, dateIn, instantOf, type Api } from '@graat/domain';
 import { httpApi } from '@graat/frontend/src/services/http-api.ts';
 import type { DevServer } from '../server/dev-server.ts';
+import { idOf } from './ids.ts';
 import { addInvoices } from './invoices.ts';
 import { TEST_LOGINS, TEST_PASSWORD } from './logins.ts';
 import { COMPANY, cycle } from './names.ts';
@@ -45,7 +45,7 @@ async function addIncidents(
   ] as const) {
     const { id: sizeId, speciesId } = await leader.getSize({ id: cycle(sizeIds, size) });
     await leader.putBatch({
-      id: randomUUID(),
+      id: idOf(`batch of ${netKg}`),
       body: {
         date,
         locationId,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Services } from '@graat/backend/src/platform/context.ts';
 import {
   DEFAULT_TIME_ZONE,
@@ -11,6 +10,7 @@ import {
   type IsoDate,
 } from '@graat/domain';
 import sql, { type Sql } from 'sql-template-tag';
+import { idOf } from './ids.ts';
 import type { Plan } from './plans.ts';
 
 /** Invoices everything before last week, and leaves the latest invoices in every status. */
@@ -30,7 +30,7 @@ export async function addInvoices(
   ) {
     for (const clientId of clientIds) {
       const draft = await owner.putInvoice({
-        id: randomUUID(),
+        id: idOf(`invoice ${clientId} ${periodTo}`),
         body: { clientId, periodFrom: addDays(periodTo, 1 - days), periodTo },
       });
       if (draft.lines.length > 0) drafts.push(draft);

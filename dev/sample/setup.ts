@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, type Api, type IsoDate } from '@graat/domain';
 import { COMMON_SPECIES } from '@graat/frontend/src/features/setup/common-species.ts';
 import { range } from 'es-toolkit';
+import { idOf } from './ids.ts';
 import { TEST_LOGINS } from './logins.ts';
 import { clientDetails, cycle, workerName } from './names.ts';
 import type { Plan } from './plans.ts';
@@ -19,7 +19,7 @@ const COD = {
   nl: ['Kabeljauw', 'Groot', 'Middel', 'Klein'],
   en: ['Cod', 'Large', 'Medium', 'Small'],
 } as const;
-const newIds = (count: number): string[] => range(count).map(() => randomUUID());
+const idsOf = (kind: string, count: number): string[] => range(count).map((n) => idOf(`${kind} ${n}`));
 
 async function addPricedSpecies(
   owner: Api,
@@ -35,9 +35,9 @@ async function addPricedSpecies(
     ),
   ];
   const species = named.map(([name, ...labels]) => ({
-    id: randomUUID(),
+    id: idOf(name),
     name,
-    sizes: labels.map((label) => ({ id: randomUUID(), label })),
+    sizes: labels.map((label) => ({ id: idOf(`${name} ${label}`), label })),
   }));
   const { sizes } = await owner.addSpeciesWithSizes({ body: { species } });
 
@@ -50,7 +50,7 @@ async function addPricedSpecies(
   for (const [client, clientId] of clientIds.entries()) {
     const put = sizes.slice(0, -1).flatMap(({ id: sizeId, speciesId, sortOrder }, index) =>
       history.slice(0, index < 2 ? 3 : 2).map(({ days, cents }) => ({
-        id: randomUUID(),
+        id: idOf(`rate ${clientId} ${sizeId} ${days}`),
         clientId,
         speciesId,
         sizeId,
@@ -66,9 +66,9 @@ async function addPricedSpecies(
 }
 
 export async function addSetup(owner: Api, plan: Plan, today: IsoDate): Promise<SampleSetup> {
-  const clientIds = newIds(plan.clients);
-  const locationIds = newIds(plan.locations);
-  const workerIds = newIds(plan.workers);
+  const clientIds = idsOf('client', plan.clients);
+  const locationIds = idsOf('location', plan.locations);
+  const workerIds = idsOf('worker', plan.workers);
   const logins: Partial<Record<number, string>> = {
     0: TEST_LOGINS.leader,
     [plan.locations]: TEST_LOGINS.employee,

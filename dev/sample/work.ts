@@ -35,7 +35,7 @@ export async function addWork(
     await db.all(sql`
       insert into clock_entries (id, company_id, rev, member_id, location_id, date, start, "end", updated_at,
                                  auto_closed, end_corrected, synced_later)
-      select gen_random_uuid(), company_id, rev, member_id, location_id, date, start,
+      select md5(concat(member_id, date))::uuid, company_id, rev, member_id, location_id, date, start,
              case when date < ${today} then start + floor(30 + random() * 5) * interval '15 minutes' end, start,
              false, false, false
       from (${shifts}) shift
@@ -44,10 +44,11 @@ export async function addWork(
     await db.all(sql`
       insert into batches (id, company_id, rev, date, location_id, client_id, species_id, size_id, created_by,
                            recorded_at, updated_at, net_kg, gross_kg, rate_applied, note)
-      select gen_random_uuid(), batch.company_id, batch.rev, date, location_id, client_id, species_id, size_id,
-             (${workerIds}::uuid[])[place], at, at, net_kg, round(net_kg / yield), ${PRICE_OF_BATCH}, ''
+      select md5(concat(location_id, date, n))::uuid, batch.company_id, batch.rev, date, location_id, client_id,
+             species_id, size_id, (${workerIds}::uuid[])[place], at, at, net_kg, round(net_kg / yield),
+             ${PRICE_OF_BATCH}, ''
       from (
-        select shift.*, date_trunc('second', start + (n - random() / 2) * interval '7 hours' / ${plan.batches}) as at,
+        select shift.*, n, date_trunc('second', start + (n - random() / 2) * interval '7 hours' / ${plan.batches}) as at,
                (${sizeIds}::uuid[])[1 + floor(random() ^ 1.6 * ${sizeIds.length - 1})::int] as size_id,
                round((${kgPerBatch}::float8 * (1.2 + random() * 1.6))::numeric) / 2 as net_kg,
                case when random() < 0.6 then 0.39 + random() * 0.09 end as yield

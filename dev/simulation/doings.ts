@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_TIME_ZONE,
   MINUTE_MS,
@@ -12,6 +11,7 @@ import { selectShifts } from '@graat/frontend/src/features/hours/store/selectors
 import { selectBatches } from '@graat/frontend/src/features/production/store/selectors.ts';
 import { selectSetup } from '@graat/frontend/src/features/setup/store/selectors.ts';
 import type { Write } from '@graat/frontend/src/features/sync/store/writes.ts';
+import { idOf } from '../sample/ids.ts';
 import type { Dice } from './dice.ts';
 import type { Phone } from './phone.ts';
 
@@ -33,7 +33,7 @@ function batchWrite({ runtime }: Phone, dice: Dice, locationId: string, mark: st
     updatedAt: stampEdit(runtime.now(), old?.updatedAt),
   };
   if (old && dice.chance(20)) return { kind: 'deleteBatch', id: old.id, was: body };
-  return { kind: 'putBatch', id: old?.id ?? randomUUID(), body, madeOn: old?.updatedAt };
+  return { kind: 'putBatch', id: old?.id ?? idOf(mark), body, madeOn: old?.updatedAt };
 }
 
 function correction({ runtime }: Phone, dice: Dice, mark: string): Write | undefined {
@@ -58,14 +58,14 @@ function correction({ runtime }: Phone, dice: Dice, mark: string): Write | undef
   };
 }
 
-function punch({ runtime }: Phone, memberId: string, locationId: string): Write {
+function punch({ runtime }: Phone, memberId: string, locationId: string, mark: string): Write {
   const open = selectShifts(runtime.store.getState()).find(
     (shift) => shift.memberId === memberId && shift.end === null,
   );
   const at = stampEdit(runtime.now(), open?.start);
   return open
     ? { kind: 'clockOut', body: { memberId, at }, typed: false }
-    : { kind: 'clockIn', body: { id: randomUUID(), memberId, locationId, at } };
+    : { kind: 'clockIn', body: { id: idOf(mark), memberId, locationId, at } };
 }
 
 /** Something that a phone's user might do, going by what their screen shows. */
@@ -75,7 +75,7 @@ export function nextWrite(phone: Phone, dice: Dice, mark: string): Write | undef
   const location = dice.oneOf(locations);
   const colleague = dice.oneOf(members);
   if (!me || !location || !colleague) return undefined;
-  if (!may(me.role, 'leadCrew')) return punch(phone, me.id, location.id);
+  if (!may(me.role, 'leadCrew')) return punch(phone, me.id, location.id, mark);
   if (dice.chance(65)) return batchWrite(phone, dice, location.id, mark);
-  return dice.chance(30) ? correction(phone, dice, mark) : punch(phone, colleague.id, location.id);
+  return dice.chance(30) ? correction(phone, dice, mark) : punch(phone, colleague.id, location.id, mark);
 }

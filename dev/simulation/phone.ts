@@ -28,6 +28,8 @@ export interface Phone {
   /** Starts the app if it has died, and signs in if need be. */
   wake(): Promise<Sync | undefined>;
   kill(): void;
+  /** The server as this phone's user sees it, with no mishap on the way. */
+  directApi(): Promise<Api>;
 }
 
 /** The app's real store, queue and cache, on a network, a storage and a clock that misbehave. */
@@ -53,7 +55,8 @@ export function simulatedPhone(world: World, memberId: string, signIn: () => Pro
     const dying =
       <Args extends unknown[]>(work: (...args: Args) => Promise<void>) =>
       async (...args: Args) => {
-        ownLife.over ||= mishap(1);
+        // The server picks the founder's id, which decides over how many values the members are spread.
+        ownLife.over ||= !String(args[0]).startsWith('graat.cache.members.') && mishap(1);
         if (ownLife.over) throw new Error('The app was killed.');
         parts.storage.full = phone.storageFull;
         return work.apply(parts.storage, args);
@@ -78,6 +81,7 @@ export function simulatedPhone(world: World, memberId: string, signIn: () => Pro
     clockError: 0,
     saved: [],
     kill: () => void (life.over = true),
+    directApi: async () => world.connect(await parts.tokens.read(), () => 'en'),
     async wake() {
       if (life.over) {
         phone.runtime = start((life = { over: false }));

@@ -1,5 +1,5 @@
 import type { Queries } from '@graat/backend/src/platform/database.ts';
-import type { Api, SyncReply } from '@graat/domain';
+import type { SyncReply } from '@graat/domain';
 import {
   NO_RECORDS,
   withChanges,
@@ -71,7 +71,8 @@ export async function fatesOf(
 }
 
 /** Whether a phone has sent everything, and holds just what a first sync would give it now. */
-export async function agreesWithServer({ runtime }: Phone, api: Api): Promise<boolean> {
+export async function agreesWithServer({ runtime, directApi }: Phone): Promise<boolean> {
+  const api = await directApi();
   const { records, queue } = runtime.store.getState();
   let fresh = NO_RECORDS;
   for (let page: SyncReply | undefined; page?.hasMore !== false;) {

@@ -1,21 +1,24 @@
-import { randomUUID } from 'node:crypto';
 import { startSignIn } from '@graat/backend/src/platform/authentication.ts';
 import { DEFAULT_TIME_ZONE, HOUR_MS, dateIn, type Api, type SignIn } from '@graat/domain';
 import { httpApi } from '@graat/frontend/src/services/http-api.ts';
 import { countBy, noop } from 'es-toolkit';
 import { addSampleCompany, redeemCode } from '../sample/company.ts';
+import { idOf } from '../sample/ids.ts';
 import { cycle } from '../sample/names.ts';
 import { SMALL } from '../sample/plans.ts';
 import type { DevServer } from '../server/dev-server.ts';
-import { seededDice } from './dice.ts';
+import { seededDice, type Dice } from './dice.ts';
 import { nextWrite } from './doings.ts';
 import { simulatedPhone, type Phone, type World } from './phone.ts';
 import { agreesWithServer, fatesOf, type Fate } from './reckoning.ts';
 
 export interface Outcome {
   fates: Partial<Record<Fate, number>>;
-  phonesThatDisagree: number;
+  /** Where a phone that had just synced held something else than the server. */
+  disagreements: string[];
 }
+
+const STEPS_PER_CHECK = 10;
 
 /** An owner, two leaders and two employees. */
 async function fivePhones(
@@ -61,7 +64,7 @@ async function officeWork(owner: Api, { dice, now }: World, leaderIds: string[])
       ({ pricePerKg }) => pricePerKg > 0,
     );
     const draft = await owner.putInvoice({
-      id: randomUUID(),
+      id: idOf(`invoice ${now}`),
       body: { ...subject, batchIds: priced.map((batch) => batch.id) },
     });
     if (priced.length > 0) {
@@ -70,15 +73,23 @@ async function officeWork(owner: Api, { dice, now }: World, leaderIds: string[])
   }
 }
 
-async function befall(phone: Phone, { dice, connect }: World): Promise<void> {
+async function befall(phone: Phone, dice: Dice): Promise<void> {
   if (dice.chance(phone.offline ? 20 : 8)) phone.offline = !phone.offline;
   if (dice.chance(phone.storageFull ? 40 : 3)) phone.storageFull = !phone.storageFull;
   if (dice.chance(3)) phone.clockError = dice.between(-3 * HOUR_MS, 3 * HOUR_MS);
   if (dice.chance(4)) phone.kill();
-  if (dice.chance(2)) {
-    await connect(await phone.runtime.services.tokens.read(), () => 'en')
-      .logout()
-      .catch(noop);
+  if (dice.chance(2)) await (await phone.directApi()).logout().catch(noop);
+}
+
+/**
+ * Ends the mishaps, and restarts and syncs each phone three times over: in the first round a phone may
+ * only hear that its sign-in has ended, by the second all have sent, and in the third all read that.
+ */
+async function settle(world: World, phones: readonly Phone[]): Promise<void> {
+  world.hostile = false;
+  for (const phone of [...phones, ...phones, ...phones]) {
+    Object.assign(phone, { offline: false, storageFull: false }).kill();
+    await (await phone.wake())?.run();
   }
 }
 
@@ -104,30 +115,29 @@ export async function simulate(server: DevServer, writes: number, seed: number):
   const owner = world.connect(tokens.owner, () => 'en');
   const phones = await fivePhones(server, world, owner, workerIds);
 
+  const disagreements: string[] = [];
+  async function check(phone: Phone, when: string): Promise<void> {
+    if (!(await agreesWithServer(phone))) disagreements.push(`phone ${phones.indexOf(phone)} at ${when}`);
+  }
+
   for (let step = 0, saved = 0; saved < writes; step++) {
     world.now += dice.between(1000, 60_000);
     if (dice.chance(3)) await officeWork(owner, world, workerIds.slice(0, 2));
     const phone = cycle(phones, dice.between(0, 4));
-    await befall(phone, world);
+    await befall(phone, dice);
     const sync = await phone.wake();
     const write = nextWrite(phone, dice, `write ${step}`);
     if (write && (await sync?.save([write]).then(() => true, noop))) {
       phone.saved.push(write);
       saved++;
     }
-    await sync?.run();
+    if ((await sync?.run()) && step % STEPS_PER_CHECK === 0) await check(phone, `step ${step}`);
   }
 
-  world.hostile = false;
-  for (const phone of [...phones, ...phones]) {
-    Object.assign(phone, { offline: false, storageFull: false }).kill();
-    await (await phone.wake())?.run();
-  }
-  const agreeing = await Promise.all(
-    phones.map((phone) => agreesWithServer(phone, phone.runtime.session.api())),
-  );
+  await settle(world, phones);
+  for (const phone of phones) await check(phone, 'the end');
   return {
     fates: countBy(await fatesOf(server.services.db, phones, world.taken), (fate) => fate),
-    phonesThatDisagree: agreeing.filter((agrees) => !agrees).length,
+    disagreements,
   };
 }
