@@ -52,6 +52,20 @@ test('a leader keeps two weeks of 50 batches and a crew of 40 a day, unsynced', 
   expectWellWithinAndroidLimits(parts);
 });
 
+test('a day that made way for newer work is not shown as whole after a save that was cut off', async () => {
+  const parts = phoneParts(httpApi(server.url));
+  const app = await startApp(parts, { token: tokens.owner });
+  await server.services.db.pool.query(`
+    with turn as (update revisions set rev = rev + 1 returning rev)
+    update batches set note = repeat('x', 1500), rev = turn.rev from turn where date = '2026-04-09'`);
+  const { setItem } = parts.storage;
+  let writesLeft = 8;
+  parts.storage.setItem = (...given) => setItem.apply({ full: writesLeft-- <= 0 }, given);
+  await app.sync.run();
+  expect(app.state().records.recentFrom).toBe('2026-04-03');
+  expect((await startApp(parts)).state().records.recentFrom).toBe('2026-04-03');
+});
+
 test('long notes shorten the days on the phone instead of filling it', async () => {
   await server.services.db.pool.query(`update batches set note = repeat('x', 1500)`);
   const parts = phoneParts(httpApi(server.url));

@@ -28,10 +28,7 @@ function partsOf({ tables }: Records): Record<string, { id: string }[]> {
   return Object.assign({}, ...perKind);
 }
 
-async function loadRecords(disk: Disk): Promise<Records> {
-  const { value: head } = await disk.read<Head>(HEAD);
-  if (!head) return NO_RECORDS;
-  const { parts, ...known } = head;
+async function loadRecords(disk: Disk, { parts, ...known }: Head): Promise<Records> {
   const loaded = await Promise.all(
     parts.map(async (key) => ({ key, ...(await disk.read<{ id: string }[]>(key)) })),
   );
@@ -56,12 +53,27 @@ async function loadMemory(disk: Disk): Promise<Partial<Memory>> {
 
 /** The caller takes its turn on the disk for each of these. */
 export async function openCache(disk: Disk): Promise<Cache> {
-  const records = await loadRecords(disk).catch(() => NO_RECORDS);
+  let head = await disk.read<Head>(HEAD).then(
+    ({ value }) => value,
+    () => undefined,
+  );
+  const records = head ? await loadRecords(disk, head).catch(() => NO_RECORDS) : NO_RECORDS;
   let saved = partsOf(records);
+
+  async function saveHead(next: Head): Promise<void> {
+    await disk.write(HEAD, next);
+    head = next;
+  }
+
   return {
     records,
     memory: await loadMemory(disk).catch(() => ({})),
     async save(next) {
+      const { tables, ...known } = next;
+      // No sync brings back a dropped day, so the head lets go of it before any part does.
+      if (head && head.recentFrom < known.recentFrom) {
+        await saveHead({ ...head, recentFrom: known.recentFrom });
+      }
       const parts = partsOf(next);
       for (const key of Object.keys({ ...saved, ...parts })) {
         const [rows = [], before] = [parts[key], saved[key]];
@@ -69,13 +81,13 @@ export async function openCache(disk: Disk): Promise<Cache> {
         await disk.write(key, rows);
         saved[key] = rows;
       }
-      const { tables, ...known } = next;
-      await disk.write(HEAD, { ...known, parts: Object.keys(parts) } satisfies Head);
+      await saveHead({ ...known, parts: Object.keys(parts) });
     },
     async saveMemory(memory) {
       for (const [name, value] of Object.entries(memory)) await disk.write(`cache.memory.${name}`, value);
     },
     erase() {
+      head = undefined;
       saved = {};
       return eraseCache(disk);
     },
