@@ -4,6 +4,9 @@ import { colors } from '../theme/tokens.ts';
 
 type Refresh = (() => Promise<unknown>) | undefined;
 
+/** A list draws one screen above and below, and does not redraw the rows it has when it adds more. */
+export const NEAR_SCREEN = { windowSize: 3, strictMode: true };
+
 export function usePullToRefresh(onRefresh: Refresh): ReactElement<RefreshControlProps> | undefined {
   const [refreshing, setRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -97,7 +100,7 @@ export function CardList<Item extends { id: string }>({
       refreshControl={usePullToRefresh(onRefresh)}
       onEndReached={onEndReached}
       initialNumToRender={10}
-      windowSize={5}
+      {...NEAR_SCREEN}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow p-4"
     />

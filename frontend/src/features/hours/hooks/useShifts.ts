@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../hooks/useRuntime.ts';
 import { useMe } from '../../session/hooks/useSession.ts';
 import { useSetup } from '../../setup/hooks/useSetup.ts';
 import { useRecentFrom, useSync } from '../../sync/hooks/useSync.ts';
-import { selectQueued } from '../../sync/store/selectors.ts';
+import { selectQueuedClocking } from '../../sync/store/selectors.ts';
 import { selectOwnShifts, selectShifts, withQueuedShifts, type ShownShift } from '../store/selectors.ts';
 
 export type ShiftFilter = Period & { locationId?: string; memberId?: string };
@@ -30,7 +30,7 @@ export function useWorkDate(): IsoDate {
 }
 
 function useServerShifts(query: (Partial<ShiftFilter> & { flagged?: 'true' }) | null): RemoteShifts {
-  const queue = useAppSelector(selectQueued);
+  const queue = useAppSelector(selectQueuedClocking);
   const { id } = useMe();
   const timeZone = useTimeZone();
   const { data, ...remote } = useRemote('listClockEntries', query && { query }, { keep: true });

@@ -11,7 +11,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { attempt, groupBy, keyBy } from 'es-toolkit';
 import type { RootState } from '../../../store/store.ts';
-import { selectQueuedPart, selectTable, selectTimeZone } from '../../sync/store/selectors.ts';
+import { selectQueuedClocking, selectTable, selectTimeZone } from '../../sync/store/selectors.ts';
 import { isBatchWrite, type Queued, type Write } from '../../sync/store/writes.ts';
 
 export type ShownShift = Shift & { unsynced?: boolean };
@@ -66,7 +66,7 @@ const selectStored = createSelector([selectTable('clockEntries')], (entries) =>
 );
 
 export const selectShifts = createSelector(
-  [selectStored, selectQueuedPart('clocking'), selectMyId, selectTimeZone],
+  [selectStored, selectQueuedClocking, selectMyId, selectTimeZone],
   withQueuedShifts,
 );
 

@@ -5,7 +5,7 @@ import { useRemotePages, type Remote } from '../../../hooks/useRemote.ts';
 import { useAppSelector } from '../../../hooks/useRuntime.ts';
 import { useSetup } from '../../setup/hooks/useSetup.ts';
 import { useRecentFrom, useSync } from '../../sync/hooks/useSync.ts';
-import { selectQueued } from '../../sync/store/selectors.ts';
+import { selectQueuedBatches } from '../../sync/store/selectors.ts';
 import { withQueuedBatches, type ShownBatch } from '../store/selectors.ts';
 import { totalOf, useBatches } from './useBatches.ts';
 
@@ -62,7 +62,7 @@ function logOf(candidates: ShownBatch[], filter: BatchFilter, unread: SizeTotal[
 export function useBatchLog(filter: BatchFilter): Remote<Log> & { readMore(): void } {
   const recent = useBatches();
   const setup = useSetup();
-  const queue = useAppSelector(selectQueued);
+  const queue = useAppSelector(selectQueuedBatches);
   const sync = useSync();
   const onPhone = filter.from >= useRecentFrom();
   const { data: pages, ...remote } = useRemotePages('getBatchLog', onPhone ? null : { query: filter });

@@ -1,7 +1,7 @@
 import { findRate, priceBatch, type Batch, type BatchInput, type Rate } from '@graat/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectSetup, type Setup } from '../../setup/store/selectors.ts';
-import { selectQueuedPart, selectTable } from '../../sync/store/selectors.ts';
+import { selectQueuedBatches, selectTable } from '../../sync/store/selectors.ts';
 import type { Queued } from '../../sync/store/writes.ts';
 
 export type ShownBatch = Omit<Batch, 'companyId' | 'createdBy'> & { unsynced?: boolean };
@@ -50,6 +50,6 @@ const selectStored = createSelector([selectTable('batches')], (batches) =>
 );
 
 export const selectBatches = createSelector(
-  [selectStored, selectQueuedPart('batches'), selectSetup],
+  [selectStored, selectQueuedBatches, selectSetup],
   withQueuedBatches,
 );

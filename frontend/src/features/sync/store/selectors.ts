@@ -9,16 +9,19 @@ export function selectTable<Kind extends keyof Tables>(kind: Kind): (state: Root
   return ({ records }) => records.tables[kind];
 }
 
-export const selectQueued = ({ queue }: RootState): Queued[] => queue.items;
+const selectQueued = ({ queue }: RootState): Queued[] => queue.items;
 
 /** The queue's batches or its clocking. It stays the same list while only the other part changes. */
-export function selectQueuedPart(part: 'batches' | 'clocking'): (state: RootState) => Queued[] {
+function selectQueuedPart(part: 'batches' | 'clocking'): (state: RootState) => Queued[] {
   return createSelector(
     [selectQueued],
     (items) => items.filter(({ write }) => isBatchWrite(write) === (part === 'batches')),
     { memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
 }
+
+export const selectQueuedBatches = selectQueuedPart('batches');
+export const selectQueuedClocking = selectQueuedPart('clocking');
 
 export const selectTimeZone = ({ records }: RootState): string =>
   records.company?.timeZone ?? DEFAULT_TIME_ZONE;
