@@ -19,7 +19,7 @@ const STYLE = `
   .muted { color: #475569; }
   table { width: 100%; border-collapse: collapse; }
   tr, .closing { break-inside: avoid; }
-.sum { break-before: avoid; }
+  .sum, .closing { break-before: avoid; }
   th, td { text-align: left; vertical-align: top; }
   .facts th { font-weight: 400; color: #475569; white-space: nowrap; padding-right: 4mm; }
   .facts td { text-align: right; }

@@ -72,9 +72,9 @@ test('names in any alphabet, with markup, stay text; and reverse charge is state
   });
 });
 
-test('a long table repeats its heading and cuts no row', async () => {
+async function pagesWithLines(count) {
   const { owner, cod, addRate, addBatch, addInvoice } = await codCompany(server);
-  for (const sortOrder of range(70)) {
+  for (const sortOrder of range(count)) {
     const { id: sizeId } = await owner.add('/sizes', {
       speciesId: cod.id,
       label: `Klasse ${sortOrder}`,
@@ -83,10 +83,21 @@ test('a long table repeats its heading and cuts no row', async () => {
     await Promise.all([addRate({ sizeId }), addBatch({ sizeId })]);
   }
   const pages = await pdfPages(await owner.get(`/invoices/${(await addInvoice()).id}/pdf`));
-  const withLines = pages.filter((page) => page.includes('Fileren:'));
+  return pages.filter((page) => page.includes('Fileren:'));
+}
+
+test('a long table repeats its heading and cuts no row', async () => {
+  const withLines = await pagesWithLines(70);
   expect(withLines.length).toBeGreaterThan(1);
   for (const page of withLines) expect(page).toContain('Omschrijving Netto kg');
   expect(withLines.join('|').match(/Fileren: Cod · Klasse \d+ 250 € 1,20 € 300,00/g)).toHaveLength(70);
+});
+
+test('totals that do not fit under the lines take the last line along to the next page', async () => {
+  expect(await pagesWithLines(16)).toEqual([
+    expect.not.stringContaining('Subtotaal'),
+    expect.stringMatching(/Omschrijving Netto kg.*Klasse 15 .*Subtotaal excl\. btw € 4\.800,00/),
+  ]);
 });
 
 test('a failed e-mail changes nothing', async () => {
