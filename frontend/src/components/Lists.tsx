@@ -1,11 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { colors } from '../theme/tokens.ts';
 
 type Refresh = (() => Promise<unknown>) | undefined;
-
-/** A list draws one screen above and below, and does not redraw the rows it has when it adds more. */
-export const NEAR_SCREEN = { windowSize: 3, strictMode: true };
 
 export function usePullToRefresh(onRefresh: Refresh): ReactElement<RefreshControlProps> | undefined {
   const [refreshing, setRefreshing] = useState(false);
@@ -62,10 +59,13 @@ interface Line {
   bottom: boolean;
 }
 
-function drawLine({ item: { draw, top, bottom } }: { item: Line }): ReactElement {
+/** Is not redrawn when the list only mounts more lines. */
+const CardLine = memo(function CardLine({ line: { draw, top, bottom } }: { line: Line }): ReactElement {
   const corners = `${top ? 'rounded-t-card border-t pt-1' : ''} ${bottom ? 'mb-3 rounded-b-card border-b pb-1' : ''}`;
   return <View className={`border-x border-hairline bg-card px-4 ${corners}`}>{draw()}</View>;
-}
+});
+
+const drawLine = ({ item }: { item: Line }): ReactElement => <CardLine line={item} />;
 
 /** Cards of rows, of any length: only the rows near the screen are drawn. */
 export function CardList<Item extends { id: string }>({
@@ -100,7 +100,7 @@ export function CardList<Item extends { id: string }>({
       refreshControl={usePullToRefresh(onRefresh)}
       onEndReached={onEndReached}
       initialNumToRender={10}
-      {...NEAR_SCREEN}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow p-4"
     />

@@ -1,6 +1,7 @@
-import { HOUR_MS, isRunning, type Member, type Shift } from '@graat/domain';
+import { HOUR_MS, isRunning, type Instant, type Member, type Shift } from '@graat/domain';
 import { omit, partition } from 'es-toolkit';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useNow, useToday } from '../../../hooks/useClock.ts';
 import { useAppSelector } from '../../../hooks/useRuntime.ts';
 import type { CrewMove } from '../../../navigation/routes.ts';
@@ -35,6 +36,10 @@ export function candidatesFor(move: CrewMove, crew: readonly CrewMember[]): [Cre
 /** After this long, a break was the end of the day. */
 const LONGEST_BREAK_MS = 4 * HOUR_MS;
 
+function useBreaks(): Record<string, Instant> {
+  return useAppSelector(({ memory }) => memory.breaks, shallowEqual);
+}
+
 /** Every active member, as seen from one location. */
 export function useCrew(locationId: string): CrewMember[] {
   const { members } = useSetup();
@@ -42,7 +47,7 @@ export function useCrew(locationId: string): CrewMember[] {
   const today = useToday();
   const latestShifts = useAppSelector(selectLatestShifts);
   const here = useAppSelector(selectShiftsByLocation)[locationId];
-  const breaks = useAppSelector(({ memory }) => memory.breaks);
+  const breaks = useBreaks();
 
   return useMemo(() => {
     function stateAfter(shift: Shift | undefined): CrewMember['state'] {
@@ -78,7 +83,7 @@ export function useCrewMove(
 ): (move: CrewMove, members: readonly CrewMember[]) => Promise<void> {
   const { clockIn, clockOut } = usePunches();
   const { memorize } = useSync();
-  const breaks = useAppSelector(({ memory }) => memory.breaks);
+  const breaks = useBreaks();
   return async (move, members) => {
     const ids = members.map(({ id }) => id);
     if (move === 'in' || move === 'resume') return clockIn(ids, locationId);

@@ -1,7 +1,7 @@
 import { may, periodAround } from '@graat/domain';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { Button, Card, NEAR_SCREEN, Row, usePullToRefresh } from '../../../components/index.ts';
+import { Button, Card, Row, usePullToRefresh } from '../../../components/index.ts';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { useNavigate } from '../../../navigation/routes.ts';
@@ -70,7 +70,7 @@ function LeaderToday(): ReactElement {
         ListFooterComponent={hasLocations ? below : null}
         refreshControl={usePullToRefresh(useSync().run)}
         initialNumToRender={2}
-        {...NEAR_SCREEN}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 p-4"
       />
